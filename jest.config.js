@@ -1,0 +1,15 @@
+const { transformIgnorePatterns } = require('jest-expo/android/jest-preset');
+
+const esmOnlyPackages = 'mime|pretty-bytes';
+
+module.exports = {
+  preset: 'jest-expo/android',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', `(?!(${esmOnlyPackages}|`),
+  ),
+  testTimeout: 60_000,
+};

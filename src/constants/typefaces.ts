@@ -1,0 +1,5 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Montserrat_600SemiBold } from '@expo-google-fonts/montserrat/600SemiBold';
+
+export const typefaceFiles = { Inter_400Regular, Inter_600SemiBold, Montserrat_600SemiBold };
