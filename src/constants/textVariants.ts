@@ -6,10 +6,10 @@ const STRONG = 'Inter_600SemiBold';
 
 // Large text grows less than body text, as it does on Android 14 and later.
 const variants = {
-  display: { family: TITLE, size: 28, maxScale: 1.25 },
+  display: { family: TITLE, size: 28, maxScale: 1.15 },
   title: { family: TITLE, size: 24, maxScale: 1.25 },
   heading: { family: TITLE, size: 18, maxScale: 1.7 },
-  section: { family: TITLE, size: 16, maxScale: 1.75 },
+  section: { family: TITLE, size: 16, maxScale: 1.55 },
   body: { family: REGULAR, size: 16, maxScale: 2 },
   bodyStrong: { family: STRONG, size: 16, maxScale: 2 },
   small: { family: REGULAR, size: 14, maxScale: 2 },

@@ -64,6 +64,7 @@ export const space = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const corner = { xs: 4, sm: 8, md: 12, lg: 16, pill: 25 } as const;
 export const TOUCH_TARGET = 44;
 export const PRESSED_OPACITY = 0.6;
+export const LONG_PRESS_MS = 400;
 
 /** The tab bar and the selection bar float this far above the bottom inset, and are at most this wide. */
 export const floatingBar = { height: 60, lift: 12, maxWidth: 480 } as const;

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import type { Catalogue } from '@/services/library/libraryLoader';
+import { emptyCatalogue, type Catalogue } from '@/services/library/libraryLoader';
 
 /** The device's library, newest first, as the loader last published it. */
-export const useCatalogue = create<Catalogue>(() => ({ access: 'unknown', phase: 'loading', items: [] }));
+export const useCatalogue = create<Catalogue>(() => emptyCatalogue);

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 
 export const dayLabel = (time: number): string => format(time, 'EEE d MMM yyyy');
 export const monthLabel = (time: number): string => format(time, 'MMMM yyyy');
+export const shortMonthLabel = (time: number): string => format(time, 'MMM');
 export const shortDateLabel = (time: number): string => format(time, 'd MMM yyyy');
 export const momentLabel = (time: number): string => format(time, 'EEE d MMM yyyy, HH:mm');
 

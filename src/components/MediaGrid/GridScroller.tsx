@@ -1,0 +1,36 @@
+import { createContext, use, useMemo, type ReactNode, type Ref } from 'react';
+import {
+  Animated,
+  Platform,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
+
+import type { GridDriver } from '@/hooks/grid/GridDriver';
+
+export const DriverContext = createContext<GridDriver | null>(null);
+
+/**
+ * The list's scroll view. It feeds the pinned header through React Native's native driver,
+ * which moves it in the same frame as the list, and unlike Reanimated does not pause while React commits cells.
+ */
+export function GridScroller({
+  onScroll,
+  ref,
+  ...props
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+  const driver = use(DriverContext)!;
+  const scrollHandler = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { y: driver.scrollY } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+        listener: (event: NativeSyntheticEvent<NativeScrollEvent>) => {
+          if (driver.report(event.nativeEvent)) onScroll?.(event);
+        },
+      }),
+    [driver, onScroll],
+  );
+  return <Animated.ScrollView {...props} ref={ref} scrollEventThrottle={1} onScroll={scrollHandler} />;
+}

@@ -1,0 +1,43 @@
+import { useEffect, useMemo, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import { LONG_PRESS_MS } from '@/constants/theme';
+import { useAppServices } from '@/providers/servicesContext';
+import type { GridStore } from '@/stores/gridStore';
+
+import { DragSelection } from './DragSelection';
+import type { GridDriver } from './GridDriver';
+import { holdScrollWhile } from './holdScrollWhile';
+
+/** One gesture for the whole grid: a tile is recycled while the drag scrolls, and could not keep it. */
+export function useDragSelect(
+  driver: GridDriver,
+  store: GridStore,
+  area: RefObject<View | null>,
+): PanGesture {
+  const { shell } = useAppServices().device;
+  const selection = useMemo(() => new DragSelection(driver, store), [driver, store]);
+
+  useEffect(() => {
+    const release = holdScrollWhile(area.current, selection.isActive);
+    return () => {
+      release();
+      selection.end();
+    };
+  }, [area, selection]);
+
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .maxPointers(1)
+        .activateAfterLongPress(LONG_PRESS_MS)
+        .onStart(({ x, y }) => {
+          if (selection.begin({ x, y })) shell.haptic('longPress');
+        })
+        .onUpdate(({ x, y }) => selection.move({ x, y }))
+        .onFinalize(() => selection.end()),
+    [selection, shell],
+  );
+}
