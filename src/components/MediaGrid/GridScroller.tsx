@@ -1,10 +1,9 @@
-import { createContext, use, useMemo, type ReactNode, type Ref } from 'react';
+import { createContext, use, useMemo, type ReactNode } from 'react';
 import {
   Animated,
   Platform,
   type NativeScrollEvent,
   type NativeSyntheticEvent,
-  type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 
@@ -16,11 +15,7 @@ export const DriverContext = createContext<GridDriver | null>(null);
  * The list's scroll view. It feeds the pinned header through React Native's native driver,
  * which moves it in the same frame as the list, and unlike Reanimated does not pause while React commits cells.
  */
-export function GridScroller({
-  onScroll,
-  ref,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactNode {
+export function GridScroller({ onScroll, ...props }: ScrollViewProps): ReactNode {
   const driver = use(DriverContext)!;
   const scrollHandler = useMemo(
     () =>
@@ -32,5 +27,5 @@ export function GridScroller({
       }),
     [driver, onScroll],
   );
-  return <Animated.ScrollView {...props} ref={ref} scrollEventThrottle={1} onScroll={scrollHandler} />;
+  return <Animated.ScrollView {...props} scrollEventThrottle={1} onScroll={scrollHandler} />;
 }
