@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { DateHeader } from '@/components/DateHeader/DateHeader';
@@ -46,12 +46,13 @@ function keyOfCell({ items, starts }: GridPlan, cell: Cell): string {
 /** A plan on FlashList: a cell is a header or a whole row or, in masonry, a header or one tile. */
 export function CellList({ plan, driver }: { plan: GridPlan; driver: GridDriver }): ReactNode {
   useLayoutEffect(() => driver.settle(plan), [driver, plan]);
+  const attach = useCallback((list: FlashListRef<Cell> | null) => driver.attach(list), [driver]);
   const isMasonry = plan.layout === 'masonry';
 
   return (
     <DriverContext value={driver}>
       <FlashList
-        ref={driver.attach}
+        ref={attach}
         testID="grid"
         data={plan.cells}
         masonry={isMasonry}

@@ -44,9 +44,9 @@ export class GridDriver {
   private kept: { place: Place; offset: number } | null = null;
   private landing: { offset: number; framesLeft: number } | null = null;
 
-  readonly attach = (list: FlashListRef<Cell> | null): void => {
+  attach(list: FlashListRef<Cell> | null): void {
     this.list = list;
-  };
+  }
 
   get offset(): number {
     return this.list?.getAbsoluteLastScrollOffset() ?? 0;

@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import memoize from 'memoize-one';
 
 import { monthAt, monthTop, scrubOffset } from '@/models/calendar';
 import { itemsBetween } from '@/models/gridGeometry';
@@ -13,7 +13,7 @@ const REST_MS = 150;
 
 /** Moves the list for the scrubber: one jump a frame at most, and no pictures for what it only passes. */
 export class Scrubbing {
-  private readonly monthsOf = memoizeOne((items: readonly MediaItem[]) => sectionStarts(items, 'month'));
+  private readonly monthsOf = memoize((items: readonly MediaItem[]) => sectionStarts(items, 'month'));
   private wanted: number | null = null;
   private restTimer: ReturnType<typeof setTimeout> | undefined;
 

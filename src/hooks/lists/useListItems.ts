@@ -1,4 +1,4 @@
-import memoizeOne from 'memoize-one';
+import memoize from 'memoize-one';
 
 import { useWhileFocused } from '@/hooks/shell/useWhileFocused';
 import { applyChips, type Chips } from '@/models/chips';
@@ -12,14 +12,14 @@ import { useShelves } from '@/stores/shelfStore';
 type Items = readonly MediaItem[];
 
 // Remembered outside React, so that the viewer gets its grid's array without any work.
-const timelineOf = memoizeOne(
+const timelineOf = memoize(
   (items: Items, chips: Chips, now: number, recentDays: number, highResMegapixels: number) =>
     applyChips(items, chips, { now, recentDays, highResMegapixels }),
 );
-const albumOf = memoizeOne((items: Items, folderId: string) =>
+const albumOf = memoize((items: Items, folderId: string) =>
   items.filter((item) => item.folder.id === folderId),
 );
-const favouritesOf = memoizeOne((items: Items) => items.filter((item) => item.isFavorite));
+const favouritesOf = memoize((items: Items) => items.filter((item) => item.isFavorite));
 
 /** The live list that `source` names, newest first. The library's lists stand still while the screen is hidden. */
 export function useListItems(source: ListSource): Items {
