@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/android/jest-preset');
 
-const esmOnlyPackages = 'mime|pretty-bytes';
+const esmOnlyPackages = '@shopify/flash-list|mime|pretty-bytes';
 
 module.exports = {
   preset: 'jest-expo/android',
