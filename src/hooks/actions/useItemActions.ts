@@ -8,6 +8,8 @@ export interface ItemAction {
   label: string;
   glyph: keyof typeof Ionicons.glyphMap;
   danger?: boolean;
+  /** For a toggle: whether it is on for these items, and the glyph that shows it. */
+  toggle?: { isOn(items: readonly MediaItem[]): boolean; glyph: keyof typeof Ionicons.glyphMap };
   /** Resolves to whether the action went ahead. Shows its own messages, and never rejects. */
   run(items: readonly MediaItem[]): Promise<boolean>;
 }
