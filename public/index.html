@@ -1,0 +1,43 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>Gallery</title>
+    <link rel="icon" href="data:," />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      html,
+      body {
+        overflow: hidden;
+        background: light-dark(#fafaf7, #161613);
+      }
+      #root {
+        display: flex;
+      }
+      /* Pinches, double taps, long presses and edge swipes belong to the app, as on a phone. */
+      * {
+        overscroll-behavior: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+      :where(#root, #root *) {
+        touch-action: pan-x pan-y;
+      }
+      #root {
+        user-select: none;
+      }
+      img {
+        pointer-events: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
