@@ -7,6 +7,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { StackRoutes } from '@/models/routes';
 import { useAppTheme } from '@/providers/themeContext';
 import { AccessGateScreen } from '@/screens/AccessGateScreen';
+import { AlbumScreen } from '@/screens/AlbumScreen';
+import { FavouritesScreen } from '@/screens/FavouritesScreen';
+import { SettingsScreen } from '@/screens/SettingsScreen';
+import { ViewerScreen } from '@/screens/ViewerScreen';
 import { useCatalogue } from '@/stores/catalogueStore';
 
 import { Tabs } from './Tabs';
@@ -32,6 +36,18 @@ export function Screens(): ReactNode {
         >
           <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
             <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Album" component={AlbumScreen} />
+            <Stack.Screen name="Favourites" component={FavouritesScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen
+              name="Viewer"
+              component={ViewerScreen}
+              // The grid shows through as the picture is pulled down.
+              options={{
+                presentation: 'transparentModal',
+                animation: animation === 'none' ? 'none' : 'fade',
+              }}
+            />
           </Stack.Navigator>
         </NavigationContainer>
       )}

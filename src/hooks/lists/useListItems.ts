@@ -4,8 +4,10 @@ import { useWhileFocused } from '@/hooks/shell/useWhileFocused';
 import { applyChips, type Chips } from '@/models/chips';
 import type { ListSource } from '@/models/listSource';
 import type { MediaItem } from '@/models/media';
+import { isBlankQuery, newItemFinder, type SearchQuery } from '@/models/search';
 import { useCatalogue } from '@/stores/catalogueStore';
 import { useChips } from '@/stores/chipStore';
+import { useSearchQuery } from '@/stores/searchStore';
 import { useSettings } from '@/stores/settingsStore';
 import { useShelves } from '@/stores/shelfStore';
 
@@ -20,6 +22,10 @@ const albumOf = memoize((items: Items, folderId: string) =>
   items.filter((item) => item.folder.id === folderId),
 );
 const favouritesOf = memoize((items: Items) => items.filter((item) => item.isFavorite));
+const findItems = newItemFinder();
+const resultsOf = memoize((items: Items, query: SearchQuery) =>
+  isBlankQuery(query) ? [] : findItems(items, query, Date.now()),
+);
 
 /** The live list that `source` names, newest first. The library's lists stand still while the screen is hidden. */
 export function useListItems(source: ListSource): Items {
@@ -30,6 +36,7 @@ export function useListItems(source: ListSource): Items {
   const now = useWhileFocused(useCatalogue, (catalogue) => (chips.recent ? catalogue.readAt : 0));
   const recentDays = useWhileFocused(useSettings, (settings) => settings.recentDays);
   const highResMegapixels = useWhileFocused(useSettings, (settings) => settings.highResMegapixels);
+  const query = useWhileFocused(useSearchQuery, (state) => state);
   // Never held: a vault that locks must empty every screen at once, hidden or not.
   const shelved = useShelves((shelves) =>
     source.kind === 'bin' || source.kind === 'vault' ? shelves[source.kind] : null,
@@ -40,6 +47,8 @@ export function useListItems(source: ListSource): Items {
       return timelineOf(items, chips, now, recentDays, highResMegapixels);
     case 'album':
       return albumOf(items, source.folderId);
+    case 'search':
+      return resultsOf(items, query);
     case 'favourites':
       return favouritesOf(items);
     default:
