@@ -1,10 +1,15 @@
 import { format } from 'date-fns/format';
+import memoize from 'memoize-one';
 
-export const dayLabel = (time: number): string => format(time, 'EEE d MMM yyyy');
+// Every tile's spoken name holds its day, and neighbours share one. Without a JIT, formatting is a tile's dearest step.
+const labelOfDay = memoize((midnight: number) => format(midnight, 'EEE d MMM yyyy'));
+
+export const dayLabel = (time: number): string => labelOfDay(new Date(time).setHours(0, 0, 0, 0));
 export const monthLabel = (time: number): string => format(time, 'MMMM yyyy');
 export const shortMonthLabel = (time: number): string => format(time, 'MMM');
 export const shortDateLabel = (time: number): string => format(time, 'd MMM yyyy');
-export const momentLabel = (time: number): string => format(time, 'EEE d MMM yyyy, HH:mm');
+export const momentLabel = (time: number): string =>
+  `${dayLabel(time)}, ${new Date(time).toTimeString().slice(0, 5)}`;
 
 const grouping = new Intl.NumberFormat('en-GB');
 

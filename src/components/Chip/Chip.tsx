@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Glyph } from '@/components/Glyph/Glyph';
 import { Label } from '@/components/Label/Label';
 import { Tappable } from '@/components/Tappable/Tappable';
 import { corner, space } from '@/constants/theme';
@@ -23,7 +22,6 @@ export function Chip({ label, on, role = 'button', onPress }: ChipProps): ReactN
   return (
     <Tappable label={label} role={role} onPress={onPress} {...state}>
       <View style={[styles.chip, on && styles.on]}>
-        {on && role === 'button' && <Glyph name="checkmark" size={16} tone="accent" />}
         <Label variant="label" tone={on ? 'accent' : 'quiet'}>
           {label}
         </Label>
@@ -34,16 +32,14 @@ export function Chip({ label, on, role = 'button', onPress }: ChipProps): ReactN
 
 const useSheet = themedStyles(({ colors }) => ({
   chip: {
-    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.xs,
-    paddingHorizontal: 12,
+    paddingHorizontal: space.sm,
     paddingVertical: 6,
     borderRadius: corner.lg,
     borderWidth: 1,
     borderColor: 'transparent',
     backgroundColor: colors.well,
   },
-  on: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  on: { backgroundColor: colors.accentWash, borderColor: colors.accentText },
 }));

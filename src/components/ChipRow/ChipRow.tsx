@@ -29,5 +29,5 @@ export function ChipRow(): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: 6, paddingHorizontal: 10 },
+  chips: { gap: 5, paddingHorizontal: 10 },
 });

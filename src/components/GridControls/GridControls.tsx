@@ -12,16 +12,30 @@ import { changeSettings, useSettings } from '@/stores/settingsStore';
 const groupingNames: Record<Grouping, string> = { day: 'Day', month: 'Month' };
 const WIDTH_FOR_COLUMNS_BUTTON = 360;
 
+/** Ionicons has no masonry glyph, so it is drawn: two columns of a tall and a short tile. */
 function LayoutButton(): ReactNode {
-  return useSettings(({ layout }) => layout) === 'grid' ? (
-    <GlyphButton label="Masonry" glyph="grid-outline" onPress={() => changeSettings({ layout: 'masonry' })} />
-  ) : (
-    <GlyphButton
-      label="Square grid"
-      glyph="grid"
-      tone="accent"
-      onPress={() => changeSettings({ layout: 'grid' })}
-    />
+  const styles = useSheet();
+  const isMasonry = useSettings(({ layout }) => layout === 'masonry');
+  const tile = [styles.bar, isMasonry && styles.activeBar];
+  const short = <View style={tile} />;
+  const tall = <View style={[tile, styles.tallBar]} />;
+  return (
+    <Tappable
+      label={isMasonry ? 'Square grid' : 'Masonry'}
+      style={styles.centred}
+      onPress={() => changeSettings({ layout: isMasonry ? 'grid' : 'masonry' })}
+    >
+      <View style={styles.bars}>
+        <View style={styles.stack}>
+          {tall}
+          {short}
+        </View>
+        <View style={styles.stack}>
+          {short}
+          {tall}
+        </View>
+      </View>
+    </Tappable>
   );
 }
 
@@ -119,4 +133,7 @@ const useSheet = themedStyles(({ colors }) => ({
   centred: { alignItems: 'center' },
   bars: { flexDirection: 'row', gap: 2, width: 23, height: 20 },
   bar: { flex: 1, borderRadius: 2, borderWidth: 1.5, borderColor: colors.text },
+  activeBar: { borderColor: colors.accentText, backgroundColor: colors.accent },
+  tallBar: { flex: 2.4 },
+  stack: { flex: 1, gap: 2 },
 }));

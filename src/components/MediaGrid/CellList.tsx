@@ -70,7 +70,7 @@ export function CellList({ plan, driver }: { plan: GridPlan; driver: GridDriver 
         showsVerticalScrollIndicator={false}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onLayout={() => driver.settle(plan)}
+        onCommitLayoutEffect={() => driver.refresh()}
       />
     </DriverContext>
   );

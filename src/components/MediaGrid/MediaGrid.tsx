@@ -23,7 +23,7 @@ interface MediaGridProps {
 export function MediaGrid({ plan, driver, onHeaderPress }: MediaGridProps): ReactNode {
   const area = useRef<View>(null);
   const pinch = useGridPinch(driver, plan.columns);
-  const dragSelect = useDragSelect(driver, use(GridContext).store, area);
+  const dragSelect = useDragSelect(driver, use(GridContext).store, area, pinch.hadTwoFingers);
 
   return (
     <View ref={area} style={[styles.grid, { width: plan.width }]}>

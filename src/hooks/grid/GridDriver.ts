@@ -82,11 +82,16 @@ export class GridDriver {
     return offset;
   }
 
-  /** After a plan's cells are committed, or the list's size has changed. */
+  /** After a plan's cells are committed. */
   settle(plan: GridPlan): void {
     this.plan = plan;
     if (this.landing?.framesLeft === LANDING_FRAMES) this.land(this.landing);
-    this.publish(this.offset, true);
+    this.refresh();
+  }
+
+  /** After any layout pass of the list, which may have changed its height. */
+  refresh(): void {
+    this.publish(this.offset);
   }
 
   /** Draws the cells at `offset`, then scrolls there, so that no blank frame shows. */
@@ -127,9 +132,9 @@ export class GridDriver {
     requestAnimationFrame(() => this.land(landing));
   }
 
-  private publish(offset: number, mayHaveChanged = false): void {
+  private publish(offset: number): void {
     const shown = this.view.getState();
-    const fresh = mayHaveChanged || shown.geometry?.plan !== this.plan ? this.geometry : shown.geometry;
+    const fresh = this.geometry;
     if (!fresh) return;
     const isSame =
       fresh.plan === shown.geometry?.plan && fresh.viewportHeight === shown.geometry.viewportHeight;

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type RefObject } from 'react';
 import type { View } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { LONG_PRESS_MS } from '@/constants/theme';
 import { useAppServices } from '@/providers/servicesContext';
@@ -15,6 +16,7 @@ export function useDragSelect(
   driver: GridDriver,
   store: GridStore,
   area: RefObject<View | null>,
+  hadTwoFingers: SharedValue<boolean>,
 ): PanGesture {
   const { shell } = useAppServices().device;
   const selection = useMemo(() => new DragSelection(driver, store), [driver, store]);
@@ -34,10 +36,11 @@ export function useDragSelect(
         .maxPointers(1)
         .activateAfterLongPress(LONG_PRESS_MS)
         .onStart(({ x, y }) => {
-          if (selection.begin({ x, y })) shell.haptic('longPress');
+          // A slow pinch holds a finger down for as long as a long press does.
+          if (!hadTwoFingers.get() && selection.begin({ x, y })) shell.haptic('longPress');
         })
         .onUpdate(({ x, y }) => selection.move({ x, y }))
         .onFinalize(() => selection.end()),
-    [selection, shell],
+    [selection, shell, hadTwoFingers],
   );
 }

@@ -1,7 +1,13 @@
 import { useLayoutEffect, useMemo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type ManualGesture, type TouchData } from 'react-native-gesture-handler';
-import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type AnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { columnsAfterPinch, resistedScale } from '@/models/pinch';
@@ -11,6 +17,13 @@ import { changeSettings } from '@/stores/settingsStore';
 import type { GridDriver } from './GridDriver';
 
 const SNAP = { duration: 120 };
+
+export interface GridPinch {
+  gesture: ManualGesture;
+  style: AnimatedStyle<ViewStyle>;
+  /** Whether the present touch has had a second finger. */
+  hadTwoFingers: SharedValue<boolean>;
+}
 
 function spanOf(touches: TouchData[]): number {
   'worklet';
@@ -22,13 +35,12 @@ function spanOf(touches: TouchData[]): number {
  * Scales the grid under two fingers, on the UI thread, and changes the columns when they lift.
  * It takes over as the second finger lands: a pinch handler waits for movement, and loses to the scroll.
  */
-export function useGridPinch(
-  driver: GridDriver,
-  columns: number,
-): { gesture: ManualGesture; style: AnimatedStyle<ViewStyle> } {
+export function useGridPinch(driver: GridDriver, columns: number): GridPinch {
   const scale = useSharedValue(1);
   const focus = useSharedValue({ x: 0, y: 0 });
   const pinch = useSharedValue({ firstSpan: 0, scale: 1 });
+
+  const hadTwoFingers = useSharedValue(false);
 
   // The new layout has tiles of the size that the scaled one reached.
   useLayoutEffect(() => scale.set(1), [columns, scale]);
@@ -48,6 +60,7 @@ export function useGridPinch(
     return Gesture.Manual()
       .onTouchesDown(({ allTouches }, state) => {
         const [a, b] = allTouches;
+        hadTwoFingers.set(b !== undefined);
         if (!a || !b || pinch.get().firstSpan > 0) return;
         focus.set({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
         pinch.set({ firstSpan: Math.max(1, spanOf(allTouches)), scale: 1 });
@@ -69,7 +82,7 @@ export function useGridPinch(
       .onFinalize(() => {
         if (pinch.get().firstSpan > 0) finish(columns);
       });
-  }, [driver, columns, scale, focus, pinch]);
+  }, [driver, columns, scale, focus, pinch, hadTwoFingers]);
 
   const style = useAnimatedStyle(() => {
     const { x, y } = focus.get();
@@ -77,5 +90,5 @@ export function useGridPinch(
     return { transform: [{ translateX: x * (1 - by) }, { translateY: y * (1 - by) }, { scale: by }] };
   });
 
-  return { gesture, style };
+  return { gesture, style, hadTwoFingers };
 }
