@@ -35,7 +35,6 @@ export const shelfWording = {
   unlockReason: 'Unlock the vault',
   noScreenLock: 'Set a screen lock to use the vault',
   noScreenLockHint: 'Add a PIN or a fingerprint in the phone’s settings, then come back.',
-  notEncrypted: 'Vault items are not encrypted.',
   uninstallWarning: 'Uninstalling the app erases the bin and the vault.',
 
   steps: { copying: 'Making safe copies', checking: 'Checking', restoring: 'Putting back', erasing: 'Erasing' },

@@ -1,7 +1,13 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 
+import { shelfWording as wording } from '@/constants/wording/shelves';
+import type { Outcome } from '@/models/actionOutcome';
 import type { ListSource } from '@/models/listSource';
-import type { MediaItem } from '@/models/media';
+import type { MediaItem, ShelfName } from '@/models/media';
+import { useAppServices } from '@/providers/servicesContext';
+import { areAllFavourites, type MediaActions } from '@/services/actions/mediaActions';
+
+import { confirmErase } from './confirmErase';
 
 export interface ItemAction {
   /** The spec's word for it: "Share", "Favourite", "Hide", "Delete", "Restore"… */
@@ -14,7 +20,40 @@ export interface ItemAction {
   run(items: readonly MediaItem[]): Promise<boolean>;
 }
 
+const wentAhead = async (outcome: Promise<Outcome>): Promise<boolean> => (await outcome).done > 0;
+
+const libraryActions = (actions: MediaActions): ItemAction[] => [
+  { label: wording.share, glyph: 'share-social-outline', run: (items) => wentAhead(actions.share(items)) },
+  {
+    label: wording.favourite,
+    glyph: 'heart-outline',
+    toggle: { isOn: areAllFavourites, glyph: 'heart' },
+    run: (items) => wentAhead(actions.toggleFavourite(items)),
+  },
+  { label: wording.hide, glyph: 'eye-off-outline', run: (items) => wentAhead(actions.moveTo('vault', items)) },
+  { label: wording.delete, glyph: 'trash-outline', danger: true, run: (items) => wentAhead(actions.moveTo('bin', items)) },
+];
+
+const shelfActions = (actions: MediaActions, shelf: ShelfName): ItemAction[] => [
+  {
+    label: shelf === 'bin' ? wording.restore : wording.unhide,
+    glyph: shelf === 'bin' ? 'arrow-undo-outline' : 'eye-outline',
+    run: (items) => wentAhead(actions.moveFrom(shelf, items)),
+  },
+  {
+    label: wording.purge,
+    glyph: 'trash-outline',
+    danger: true,
+    run: async (items) =>
+      !actions.turnAway('purge', items.length) &&
+      (await confirmErase('purge', items)) &&
+      wentAhead(actions.purge(shelf, items)),
+  },
+];
+
 /** What can be done with the items of a list, in the order that the bars show it. */
-export function useItemActions(_source: ListSource): ItemAction[] {
-  return [];
+export function useItemActions({ kind }: ListSource): ItemAction[] {
+  const { actions } = useAppServices().shelves;
+  if (!actions) return [];
+  return kind === 'bin' || kind === 'vault' ? shelfActions(actions, kind) : libraryActions(actions);
 }

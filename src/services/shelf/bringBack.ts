@@ -1,7 +1,7 @@
 import type { FormerTime } from '@/database/formerTimeRepository';
 import { faultOf } from '@/device/deviceError';
 import type { Whereabouts } from '@/device/mediaStore';
-import { folderAt, PRIMARY_VOLUME, type MediaFolder, type MediaItem } from '@/models/media';
+import { folderAt, PRIMARY_VOLUME, type MediaFolder, type MediaItem, type MediaUris } from '@/models/media';
 import { fallbackFolders, itemOfEntry, type ShelfEntry } from '@/models/shelfEntry';
 import { untilInFront } from '@/services/untilInFront';
 
@@ -14,6 +14,8 @@ export interface Returned {
   former: ShelfEntry;
   time: FormerTime;
   isRerouted: boolean;
+  /** A favourite whose flag Android did not take with the file. */
+  lacksMark: boolean;
 }
 
 export interface BroughtBack {
@@ -31,15 +33,17 @@ function foldersToTry({ originalVolume, originalRelativePath, mediaType }: Shelf
   return [...new Set([own, folderAt(originalVolume, fallback), folderAt(PRIMARY_VOLUME, fallback)])];
 }
 
-function returnedAt(place: Whereabouts & { id: string }, former: ShelfEntry, isRerouted: boolean): Returned {
-  const { id, folder, filename, sizeBytes } = place;
+type Written = Whereabouts & Partial<MediaUris> & { id: string; isFavorite?: boolean };
+
+function returnedAt(written: Written, former: ShelfEntry, isRerouted: boolean): Returned {
+  const { id, uri = id, thumbnailUri = id, folder, filename, sizeBytes } = written;
   const modifiedAt = former.originalModifiedAt;
   return {
-    // An item's id is its uri on the phone. The reload that follows has the last word.
-    item: { ...itemOfEntry(former, id, { uri: id, thumbnailUri: id }), folder, filename },
+    item: { ...itemOfEntry(former, id, { uri, thumbnailUri }), folder, filename },
     former,
     time: { volume: folder.volume, folder: folder.path, filename, sizeBytes, modifiedAt, id, restoredAt: Date.now() },
     isRerouted,
+    lacksMark: former.isFavorite && !written.isFavorite,
   };
 }
 
@@ -59,7 +63,6 @@ async function writeBack({ writer }: MoveParts, shelf: Shelf, entry: ShelfEntry)
   }
 }
 
-/** Android may ignore the flag on a new file, so it is set again. */
 async function markAgain({ device, writer, report }: MoveParts, favourites: readonly Returned[]): Promise<boolean> {
   if (favourites.length === 0) return true;
   report(null);
@@ -87,11 +90,11 @@ export async function bringBack(parts: MoveParts, shelf: Shelf, entries: readonl
       }
     }
     await parts.dates.remember(group.map(({ time }) => time));
-    released.push(...(await shelf.discard(group.flatMap(({ former }) => (former.isFavorite ? [] : former)))));
+    released.push(...(await shelf.discard(group.flatMap(({ former, lacksMark }) => (lacksMark ? [] : former)))));
     returned.push(...group);
   }
 
-  const favourites = returned.filter(({ former }) => former.isFavorite);
+  const favourites = returned.filter(({ lacksMark }) => lacksMark);
   const areMarked = await markAgain(parts, favourites);
   released.push(...(await shelf.discard(favourites.map(({ former }) => former))));
   // Dates that a full disk turned away may fit now.

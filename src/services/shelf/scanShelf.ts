@@ -51,7 +51,7 @@ export async function scanShelf(
     if (pieces.has('partial') && (await folder.read(id, 'pending')).state !== 'later') {
       await files.remove(folder.path(id, 'partial'));
     }
-    await folder.discard(id);
+    await folder.dropRecords(id);
   }
 
   async function entryFromFolder(id: string, pieces: Set<Piece>, cached?: ShelfEntry): Promise<ShelfEntry> {

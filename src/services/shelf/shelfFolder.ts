@@ -21,6 +21,8 @@ export interface ShelfFolder {
   survey(): Promise<Map<string, Set<Piece>>>;
   read(id: string, piece: RecordPiece): Promise<Reading<ShelfEntry>>;
   write(entry: ShelfEntry, piece: RecordPiece): Promise<void>;
+  /** Spares a record of a later version. Never rejects: the next start clears a record that has no file. */
+  dropRecords(id: string): Promise<void>;
   /** The file goes first: one that outlived its record would come back as a stray. */
   discard(id: string): Promise<void>;
 }
@@ -38,8 +40,20 @@ export function shelfFolder(files: PrivateFiles, shelf: ShelfName): ShelfFolder 
   const read: ShelfFolder['read'] = async (id, piece) =>
     readRecord(shelf, id, await files.readText(path(id, piece)));
 
+  async function dropRecords(id: string): Promise<void> {
+    try {
+      for (const piece of ['record', 'pending'] as const) {
+        const text = await files.readText(path(id, piece));
+        if (text !== null && readRecord(shelf, id, text).state !== 'later') await files.remove(path(id, piece));
+      }
+    } catch (error) {
+      console.warn(error);
+    }
+  }
+
   return {
     path,
+    dropRecords,
     read,
     write: (entry, piece) => files.writeText(path(entry.id, piece), recordText(shelf, entry)),
 
@@ -55,15 +69,7 @@ export function shelfFolder(files: PrivateFiles, shelf: ShelfName): ShelfFolder 
 
     async discard(id) {
       await files.remove(path(id));
-      try {
-        for (const piece of ['record', 'pending'] as const) {
-          const text = await files.readText(path(id, piece));
-          if (text !== null && readRecord(shelf, id, text).state !== 'later') await files.remove(path(id, piece));
-        }
-      } catch (error) {
-        // The file has gone, which is what counts. The next start clears a record that has none.
-        console.warn(error);
-      }
+      await dropRecords(id);
     },
   };
 }

@@ -7,8 +7,11 @@ import type { MoveParts } from './moveParts';
 import { settle } from './settle';
 import { Shelf, type ShelfListing } from './Shelf';
 
-interface ShelfServiceParts extends Pick<MoveParts, 'device' | 'library' | 'dates'>, ActionListeners {
+export interface ShelfSupplies extends Pick<MoveParts, 'device' | 'library' | 'dates'> {
   store: KeyValueStore;
+}
+
+interface ShelfServiceParts extends ShelfSupplies, ActionListeners {
   onListing(shelf: ShelfName, listing: ShelfListing): void;
 }
 

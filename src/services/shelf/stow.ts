@@ -58,7 +58,7 @@ async function makeCopy({ device: { files }, writer }: MoveParts, { folder }: Sh
     await files.rename(partial, folder.path(copy.id));
   } catch (error) {
     await files.remove(partial).catch(console.warn);
-    await folder.discard(copy.id).catch(console.warn);
+    await folder.dropRecords(copy.id);
     throw error;
   }
 }

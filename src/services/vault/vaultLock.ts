@@ -56,12 +56,12 @@ export function vaultLock({ device, lastActiveAt, publish }: VaultLockParts): Va
     }, wait);
   }
 
-  async function ask(): Promise<VaultStatus> {
+  async function ask(isStillWanted: () => boolean): Promise<VaultStatus> {
     if (!(await screenLock.isSet())) return 'noScreenLock';
     if (!(await screenLock.authenticate(shelfWording.unlockReason))) return 'locked';
     const passedAt = Date.now();
     await untilInFront(lifecycle);
-    if (Date.now() - passedAt > RETURN_MS) return 'locked';
+    if (!isStillWanted() || Date.now() - passedAt > RETURN_MS) return 'locked';
     isSecured = true;
     await screenLock.secureWindow(true);
     return lifecycle.isInFront() ? 'open' : 'locked';
@@ -81,12 +81,14 @@ export function vaultLock({ device, lastActiveAt, publish }: VaultLockParts): Va
     async unlock() {
       if (status === 'asking' || status === 'open') return;
       const thisAttempt = ++attempt;
+      // Leaving the vault's screen locks it, which also voids a prompt that is still up.
+      const isStillWanted = (): boolean => attempt === thisAttempt;
       become('asking');
-      const answer = await ask().catch((): VaultStatus => 'locked');
-      // The user left the vault's screen meanwhile.
-      if (attempt !== thisAttempt) return status === 'locked' ? become('locked') : undefined;
-      become(answer);
-      if (answer === 'open') lockWhenIdle(lastActiveAt());
+      const answer = await ask(isStillWanted).catch((): VaultStatus => 'locked');
+      if (isStillWanted()) {
+        become(answer);
+        if (answer === 'open') lockWhenIdle(lastActiveAt());
+      }
     },
   };
 }
