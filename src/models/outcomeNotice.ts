@@ -29,7 +29,10 @@ export function outcomeNotice(outcome: Outcome): Notice | null {
   const { kind, asked, done, problem, rerouted = [], favouritesLost } = outcome;
   const left = wording.left[kind](countLabel(asked - done));
   if (problem && done === 0) {
-    return noticeOf(wording.problems[problem.type], problem.type === 'failed' ? [`${left}.`] : adviceOn(outcome));
+    return noticeOf(
+      wording.problems[problem.type],
+      problem.type === 'failed' ? [`${left}.`] : adviceOn(outcome),
+    );
   }
   const summary = wording.done[kind]?.(countLabel(done));
   if (!summary) return null;

@@ -25,7 +25,9 @@ export function BinScreen(): ReactNode {
             <Label variant="small" tone="quiet" style={styles.total}>
               {wording.binTotal(items.length, prettyBytes(bytesOfStored(items)))}
             </Label>
-            {emptyBin && <TextButton look="danger" label={wording.emptyBin} onPress={() => void emptyBin()} />}
+            {emptyBin && (
+              <TextButton look="danger" label={wording.emptyBin} onPress={() => void emptyBin()} />
+            )}
           </View>
         )
       }

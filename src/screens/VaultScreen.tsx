@@ -37,7 +37,9 @@ export function VaultScreen(): ReactNode {
         <Placard glyph="key-outline" title={wording.noScreenLock} hint={wording.noScreenLockHint} />
       ) : (
         <Placard glyph="lock-closed-outline" title={wording.vaultLocked} hint={wording.vaultLockedHint}>
-          {status === 'locked' && <TextButton look="filled" label={wording.unlock} onPress={() => void vault.unlock()} />}
+          {status === 'locked' && (
+            <TextButton look="filled" label={wording.unlock} onPress={() => void vault.unlock()} />
+          )}
         </Placard>
       )}
     </Page>

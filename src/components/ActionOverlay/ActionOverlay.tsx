@@ -30,9 +30,18 @@ export function ActionOverlay({ isOverViewer, children }: ActionOverlayProps): R
   const { left, right } = useSafeAreaInsets();
   const bottom = useBarClearance() - space.sm + (isOverViewer ? VIDEO_CONTROLS_HEIGHT : 0);
   return (
-    <View style={styles.app} onStartShouldSetResponderCapture={seeTouch} onMoveShouldSetResponderCapture={seeTouch}>
+    <View
+      style={styles.app}
+      onStartShouldSetResponderCapture={seeTouch}
+      onMoveShouldSetResponderCapture={seeTouch}
+    >
       {children}
-      <View role="status" aria-live="polite" pointerEvents="box-none" style={[styles.stack, { left, right, bottom }]}>
+      <View
+        role="status"
+        aria-live="polite"
+        pointerEvents="box-none"
+        style={[styles.stack, { left, right, bottom }]}
+      >
         <NoticeSnackbar />
         <ProgressSnackbar />
         <UndoSnackbar />

@@ -19,7 +19,13 @@ export function EraseDialog(): ReactNode {
   if (!asked) return null;
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={asked.question} onRequestClose={cancel}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={asked.question}
+      onRequestClose={cancel}
+    >
       <View style={styles.scrim}>
         <ScrollView style={styles.card} contentContainerStyle={styles.content}>
           <Label role="heading" variant="heading">
@@ -47,7 +53,13 @@ const useSheet = themedStyles(({ colors }) => ({
     paddingVertical: space.xl,
     backgroundColor: overPhoto.scrim,
   },
-  card: { flexGrow: 0, width: '100%', maxWidth: 340, borderRadius: corner.lg, backgroundColor: colors.raised },
+  card: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 340,
+    borderRadius: corner.lg,
+    backgroundColor: colors.raised,
+  },
   content: { gap: 12, padding: space.lg, paddingBottom: space.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginRight: -space.md },
 }));

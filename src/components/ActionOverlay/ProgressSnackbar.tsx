@@ -26,7 +26,11 @@ function OnceLong({ progress: { step, done, total } }: { progress: WorkProgress 
   return (
     isLong && (
       <Snackbar notice={{ text: wording.steps[step], detail: wording.stepCount(done + 1, total) }}>
-        <ActivityIndicator aria-label={wording.steps[step]} color={colors.accentText} style={styles.spinner} />
+        <ActivityIndicator
+          aria-label={wording.steps[step]}
+          color={colors.accentText}
+          style={styles.spinner}
+        />
         <View style={[styles.fill, { width: `${(100 * done) / total}%` }]} />
       </Snackbar>
     )

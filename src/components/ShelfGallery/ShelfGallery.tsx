@@ -26,7 +26,12 @@ export function ShelfGallery({ shelf, title, toolbar, empty }: ShelfGalleryProps
   const withoutItems = {
     ready: empty,
     loading: (
-      <ActivityIndicator aria-label={wording.loading} size="large" color={colors.textSecondary} style={styles.spinner} />
+      <ActivityIndicator
+        aria-label={wording.loading}
+        size="large"
+        color={colors.textSecondary}
+        style={styles.spinner}
+      />
     ),
     failed: (
       <Placard glyph="alert-circle-outline" title={wording.loadFailed} hint={wording.loadFailedHint}>
@@ -35,7 +40,12 @@ export function ShelfGallery({ shelf, title, toolbar, empty }: ShelfGalleryProps
     ),
   };
   return (
-    <Gallery source={{ kind: shelf }} titleBar={<PushedTitleBar title={title} />} toolbar={toolbar} empty={withoutItems[phase]} />
+    <Gallery
+      source={{ kind: shelf }}
+      titleBar={<PushedTitleBar title={title} />}
+      toolbar={toolbar}
+      empty={withoutItems[phase]}
+    />
   );
 }
 

@@ -37,7 +37,12 @@ export const shelfWording = {
   noScreenLockHint: 'Add a PIN or a fingerprint in the phone’s settings, then come back.',
   uninstallWarning: 'Uninstalling the app erases the bin and the vault.',
 
-  steps: { copying: 'Making safe copies', checking: 'Checking', restoring: 'Putting back', erasing: 'Erasing' },
+  steps: {
+    copying: 'Making safe copies',
+    checking: 'Checking',
+    restoring: 'Putting back',
+    erasing: 'Erasing',
+  },
   stepCount: (done: number, total: number) => `${numberLabel(done)} of ${numberLabel(total)}`,
 } as const;
 

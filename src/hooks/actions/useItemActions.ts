@@ -30,8 +30,17 @@ const libraryActions = (actions: MediaActions): ItemAction[] => [
     toggle: { isOn: areAllFavourites, glyph: 'heart' },
     run: (items) => wentAhead(actions.toggleFavourite(items)),
   },
-  { label: wording.hide, glyph: 'eye-off-outline', run: (items) => wentAhead(actions.moveTo('vault', items)) },
-  { label: wording.delete, glyph: 'trash-outline', danger: true, run: (items) => wentAhead(actions.moveTo('bin', items)) },
+  {
+    label: wording.hide,
+    glyph: 'eye-off-outline',
+    run: (items) => wentAhead(actions.moveTo('vault', items)),
+  },
+  {
+    label: wording.delete,
+    glyph: 'trash-outline',
+    danger: true,
+    run: (items) => wentAhead(actions.moveTo('bin', items)),
+  },
 ];
 
 const shelfActions = (actions: MediaActions, shelf: ShelfName): ItemAction[] => [

@@ -58,9 +58,9 @@ export function actionRunner(lifecycle: Lifecycle, listeners: ActionListeners): 
 
     isBusy = true;
     pending.makeFinal();
-    const { outcome, undoable } = await enqueue(work).catch(
-      (): ActionResult => ({ outcome: { kind, asked, done: 0, problem: { type: 'failed' } } }),
-    );
+    const { outcome, undoable } = await enqueue(work).catch((): ActionResult => ({
+      outcome: { kind, asked, done: 0, problem: { type: 'failed' } },
+    }));
     isBusy = false;
     if (undoable && outcome.done > 0) pending.open({ ...undoable, outcome });
     else listeners.onOutcome(outcome);

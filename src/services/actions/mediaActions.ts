@@ -46,7 +46,8 @@ export function mediaActions(
   function outcomeOf(kind: ActionKind, asked: number, done: number, setback?: Setback): Outcome {
     // Emptying the bin is no advice to someone who is restoring from it.
     const binBytes = (): number => (kind === 'restore' ? 0 : bytesOfStored(shelves.bin.listing.items));
-    const problem: Problem | undefined = setback?.type === 'noSpace' ? { ...setback, binBytes: binBytes() } : setback;
+    const problem: Problem | undefined =
+      setback?.type === 'noSpace' ? { ...setback, binBytes: binBytes() } : setback;
     return { kind, asked, done, problem: problem ?? (done < asked ? { type: 'missing' } : undefined) };
   }
 
@@ -68,9 +69,15 @@ export function mediaActions(
     };
   }
 
-  async function moveFrom(shelf: Shelf, entries: readonly ShelfEntry[], asked: number): Promise<ActionResult> {
+  async function moveFrom(
+    shelf: Shelf,
+    entries: readonly ShelfEntry[],
+    asked: number,
+  ): Promise<ActionResult> {
     const { from: kind, to: reverse } = kinds[shelf.name];
-    const { returned, setback, favouritesLost } = await library.whileWriting(() => bringBack(parts, shelf, entries));
+    const { returned, setback, favouritesLost } = await library.whileWriting(() =>
+      bringBack(parts, shelf, entries),
+    );
     const rerouted = returned.flatMap(({ item, isRerouted }) => (isRerouted ? item.folder.path : []));
     return {
       outcome: { ...outcomeOf(kind, asked, returned.length, setback), rerouted, favouritesLost },
@@ -84,7 +91,9 @@ export function mediaActions(
 
   async function erase(shelf: Shelf, entries: readonly ShelfEntry[]): Promise<void> {
     const total = entries.length;
-    const erased = new Set(await shelf.discard(entries, (done) => parts.report({ step: 'erasing', done, total })));
+    const erased = new Set(
+      await shelf.discard(entries, (done) => parts.report({ step: 'erasing', done, total })),
+    );
     await forgetPictures();
     if (erased.size === total) return;
     shelf.list(entries.filter((entry) => !erased.has(entry)));
@@ -125,7 +134,12 @@ export function mediaActions(
     toggleFavourite: (items) =>
       runner.run('favourite', items.length, () => library.whileWriting(() => toggleFavourite(items))),
     moveTo: (name, items) =>
-      runner.run(kinds[name].to, items.length, () => moveTo(shelves[name], items.map((item) => ({ item })))),
+      runner.run(kinds[name].to, items.length, () =>
+        moveTo(
+          shelves[name],
+          items.map((item) => ({ item })),
+        ),
+      ),
     moveFrom: (name, items) =>
       runner.run(kinds[name].from, items.length, () =>
         moveFrom(shelves[name], shelves[name].entriesOf(items), items.length),

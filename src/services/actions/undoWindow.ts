@@ -15,7 +15,10 @@ export interface UndoWindow {
 }
 
 /** The five seconds in which the last action can be undone. They run only while the app is in front. */
-export function undoWindow(lifecycle: Lifecycle, publish: (pending: PendingAction | null) => void): UndoWindow {
+export function undoWindow(
+  lifecycle: Lifecycle,
+  publish: (pending: PendingAction | null) => void,
+): UndoWindow {
   let current: Undoable | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let serial = 0;
@@ -34,7 +37,13 @@ export function undoWindow(lifecycle: Lifecycle, publish: (pending: PendingActio
   function show({ kind, itemIds, outcome }: Undoable): void {
     const isRunning = lifecycle.isInFront();
     if (isRunning) timer = setTimeout(makeFinal, UNDO_MS);
-    publish({ id: String(serial), kind, itemIds, outcome, expiresAt: isRunning ? Date.now() + UNDO_MS : null });
+    publish({
+      id: String(serial),
+      kind,
+      itemIds,
+      outcome,
+      expiresAt: isRunning ? Date.now() + UNDO_MS : null,
+    });
   }
 
   // Our own dialogs come before a window opens, so any background after that is the user leaving.

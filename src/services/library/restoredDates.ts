@@ -62,7 +62,9 @@ export function restoredDates(media: MediaStore, repository: FormerTimeRepositor
         const named = byName.get(row.filename ?? '');
         if (!named) return;
         const times = row.folder ? named.filter((time) => isInFolder(time, row)) : named;
-        const untouched = times.find((time) => time.id === row.id && (row.modifiedAt ?? 0) <= time.restoredAt);
+        const untouched = times.find(
+          (time) => time.id === row.id && (row.modifiedAt ?? 0) <= time.restoredAt,
+        );
         if (untouched) found.set(row.id, untouched.modifiedAt);
         else if (times.length > 0) doubtful.push([row, times]);
       });

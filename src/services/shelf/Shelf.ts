@@ -73,7 +73,9 @@ export class Shelf {
   async commit(entries: readonly ShelfEntry[]): Promise<void> {
     this.list(entries);
     for (const { id } of entries) {
-      await this.files.rename(this.folder.path(id, 'pending'), this.folder.path(id, 'record')).catch(console.warn);
+      await this.files
+        .rename(this.folder.path(id, 'pending'), this.folder.path(id, 'record'))
+        .catch(console.warn);
     }
     await this.repository.save(entries);
   }

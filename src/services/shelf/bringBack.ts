@@ -41,7 +41,15 @@ function returnedAt(written: Written, former: ShelfEntry, isRerouted: boolean): 
   return {
     item: { ...itemOfEntry(former, id, { uri, thumbnailUri }), folder, filename },
     former,
-    time: { volume: folder.volume, folder: folder.path, filename, sizeBytes, modifiedAt, id, restoredAt: Date.now() },
+    time: {
+      volume: folder.volume,
+      folder: folder.path,
+      filename,
+      sizeBytes,
+      modifiedAt,
+      id,
+      restoredAt: Date.now(),
+    },
     isRerouted,
     lacksMark: former.isFavorite && !written.isFavorite,
   };
@@ -63,7 +71,10 @@ async function writeBack({ writer }: MoveParts, shelf: Shelf, entry: ShelfEntry)
   }
 }
 
-async function markAgain({ device, writer, report }: MoveParts, favourites: readonly Returned[]): Promise<boolean> {
+async function markAgain(
+  { device, writer, report }: MoveParts,
+  favourites: readonly Returned[],
+): Promise<boolean> {
   if (favourites.length === 0) return true;
   report(null);
   await untilInFront(device.lifecycle);
@@ -72,7 +83,11 @@ async function markAgain({ device, writer, report }: MoveParts, favourites: read
 }
 
 /** Writes a shelf's files back to the library. A copy goes only once its bytes, date and flag are back. */
-export async function bringBack(parts: MoveParts, shelf: Shelf, entries: readonly ShelfEntry[]): Promise<BroughtBack> {
+export async function bringBack(
+  parts: MoveParts,
+  shelf: Shelf,
+  entries: readonly ShelfEntry[],
+): Promise<BroughtBack> {
   const returned: Returned[] = [];
   const released: ShelfEntry[] = [];
   const leftBehind: ShelfEntry[] = [];
@@ -90,7 +105,9 @@ export async function bringBack(parts: MoveParts, shelf: Shelf, entries: readonl
       }
     }
     await parts.dates.remember(group.map(({ time }) => time));
-    released.push(...(await shelf.discard(group.flatMap(({ former, lacksMark }) => (lacksMark ? [] : former)))));
+    released.push(
+      ...(await shelf.discard(group.flatMap(({ former, lacksMark }) => (lacksMark ? [] : former)))),
+    );
     returned.push(...group);
   }
 

@@ -17,13 +17,14 @@ export interface MoveParts {
 
 /** Why a move left items behind. */
 export type Setback =
-  | { type: 'refused' | 'locationRefused' | 'missing' | 'failed' }
-  | { type: 'noSpace'; neededBytes: number };
+  { type: 'refused' | 'locationRefused' | 'missing' | 'failed' } | { type: 'noSpace'; neededBytes: number };
 
 export function setbackOf(error: unknown, neededBytes: number): Setback {
   const fault = faultOf(error);
   if (fault === 'noSpace') return { type: 'noSpace', neededBytes };
-  return { type: fault === 'locationNeeded' ? 'locationRefused' : fault === 'missing' ? 'missing' : 'failed' };
+  return {
+    type: fault === 'locationNeeded' ? 'locationRefused' : fault === 'missing' ? 'missing' : 'failed',
+  };
 }
 
 export const isSameFile = (a: Fingerprint, b: Fingerprint): boolean =>

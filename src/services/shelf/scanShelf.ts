@@ -74,7 +74,8 @@ export async function scanShelf(
     const reading = known.get(id);
     const cached = reading?.state === 'valid' ? reading.value : undefined;
     if (!pieces.has('file')) await clearLeftovers(id, pieces).catch(console.warn);
-    else scan.entries.push(cached && pieces.has('record') ? cached : await entryFromFolder(id, pieces, cached));
+    else
+      scan.entries.push(cached && pieces.has('record') ? cached : await entryFromFolder(id, pieces, cached));
   }
 
   const isOurs = (id: string): boolean => known.get(id)?.state !== 'later';

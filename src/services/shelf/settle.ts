@@ -11,7 +11,9 @@ async function originalOf({ writer }: MoveParts, shelf: Shelf, entry: ShelfEntry
   if (entry.originalId === null) return 'gone';
   try {
     const original = await writer.fingerprintItem(entry.originalId);
-    return isSameFile(original, await writer.fingerprintStored(shelf.folder.path(entry.id))) ? 'same' : 'changed';
+    return isSameFile(original, await writer.fingerprintStored(shelf.folder.path(entry.id)))
+      ? 'same'
+      : 'changed';
   } catch (error) {
     return faultOf(error) === 'missing' ? 'gone' : 'unreadable';
   }
@@ -21,7 +23,11 @@ async function originalOf({ writer }: MoveParts, shelf: Shelf, entry: ShelfEntry
  * Decides about copies whose delete was refused, failed or was cut short. A copy is dropped only where its
  * original is there with the same hash. Resolves to the entries whose original cannot be found.
  */
-export async function settle(parts: MoveParts, shelf: Shelf, copies: readonly ShelfEntry[]): Promise<ShelfEntry[]> {
+export async function settle(
+  parts: MoveParts,
+  shelf: Shelf,
+  copies: readonly ShelfEntry[],
+): Promise<ShelfEntry[]> {
   const { lifecycle } = parts.device;
   const dropped: ShelfEntry[] = [];
   const verdicts: Record<Original, ShelfEntry[]> = { same: [], changed: [], gone: [], unreadable: [] };

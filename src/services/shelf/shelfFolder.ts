@@ -44,7 +44,8 @@ export function shelfFolder(files: PrivateFiles, shelf: ShelfName): ShelfFolder 
     try {
       for (const piece of ['record', 'pending'] as const) {
         const text = await files.readText(path(id, piece));
-        if (text !== null && readRecord(shelf, id, text).state !== 'later') await files.remove(path(id, piece));
+        if (text !== null && readRecord(shelf, id, text).state !== 'later')
+          await files.remove(path(id, piece));
       }
     } catch (error) {
       console.warn(error);

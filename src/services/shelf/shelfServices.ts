@@ -23,8 +23,16 @@ export interface ShelfServices {
 }
 
 /** The bin, the vault, and the actions that move items between them and the library. */
-export function shelfServices({ device, store, library, dates, onListing, ...listeners }: ShelfServiceParts): ShelfServices {
-  const shelfNamed = (name: ShelfName): Shelf => new Shelf(name, device.files, store, (listing) => onListing(name, listing));
+export function shelfServices({
+  device,
+  store,
+  library,
+  dates,
+  onListing,
+  ...listeners
+}: ShelfServiceParts): ShelfServices {
+  const shelfNamed = (name: ShelfName): Shelf =>
+    new Shelf(name, device.files, store, (listing) => onListing(name, listing));
   const shelves = { bin: shelfNamed('bin'), vault: shelfNamed('vault') };
   const runner = actionRunner(device.lifecycle, listeners);
   const { writer } = device;

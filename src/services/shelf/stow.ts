@@ -46,7 +46,11 @@ function plannedCopy({ item, former }: StowRequest, place: Whereabouts, now: num
 }
 
 /** Record, copy under a temporary name, verify, rename. A failure leaves nothing behind. */
-async function makeCopy({ device: { files }, writer }: MoveParts, { folder }: Shelf, copy: Copy): Promise<void> {
+async function makeCopy(
+  { device: { files }, writer }: MoveParts,
+  { folder }: Shelf,
+  copy: Copy,
+): Promise<void> {
   const partial = folder.path(copy.id, 'partial');
   try {
     await folder.write(copy, 'pending');
@@ -54,7 +58,8 @@ async function makeCopy({ device: { files }, writer }: MoveParts, { folder }: Sh
     // Either the index's size is out of date or the read ended early. A second read tells which.
     const isWhole =
       read.sizeBytes === copy.sizeBytes || isSameFile(read, await writer.fingerprintItem(copy.originalId));
-    if (!isWhole || !isSameFile(read, await writer.fingerprintStored(partial))) throw new DeviceError('failed');
+    if (!isWhole || !isSameFile(read, await writer.fingerprintStored(partial)))
+      throw new DeviceError('failed');
     await files.rename(partial, folder.path(copy.id));
   } catch (error) {
     await files.remove(partial).catch(console.warn);
@@ -69,7 +74,9 @@ async function deleteOriginals(parts: MoveParts, shelf: Shelf, copies: readonly 
   await untilInFront(device.lifecycle);
 
   // Copying can take minutes. One stale id would fail the batch, and a file edited since has no copy.
-  const places = await Promise.all(copies.map((copy) => device.media.locate(copy.originalId).catch(() => null)));
+  const places = await Promise.all(
+    copies.map((copy) => device.media.locate(copy.originalId).catch(() => null)),
+  );
   const isCurrent = copies.map((copy, index) => places[index]?.sizeBytes === copy.sizeBytes);
   const current = copies.filter((_, index) => isCurrent[index]);
   const stale = copies.filter((_, index) => !isCurrent[index]);
@@ -89,7 +96,11 @@ async function deleteOriginals(parts: MoveParts, shelf: Shelf, copies: readonly 
 }
 
 /** Moves library items onto a shelf, with one system dialog for all of them. */
-export async function stow(parts: MoveParts, shelf: Shelf, requests: readonly StowRequest[]): Promise<Stowed> {
+export async function stow(
+  parts: MoveParts,
+  shelf: Shelf,
+  requests: readonly StowRequest[],
+): Promise<Stowed> {
   const { access, media, files } = parts.device;
   if (!(await access.hasLocation()) && !(await access.requestLocation())) {
     return { entries: [], setback: { type: 'locationRefused' } };
@@ -99,7 +110,8 @@ export async function stow(parts: MoveParts, shelf: Shelf, requests: readonly St
   const places = await Promise.all(requests.map(({ item }) => media.locate(item.id)));
   const planned = places.flatMap((place, index) => (place ? plannedCopy(requests[index]!, place, now) : []));
   const neededBytes = bytesOf(planned) + planned.length * RECORD_BYTES;
-  if (neededBytes > (await files.freeBytes())) return { entries: [], setback: { type: 'noSpace', neededBytes } };
+  if (neededBytes > (await files.freeBytes()))
+    return { entries: [], setback: { type: 'noSpace', neededBytes } };
 
   let setback: Setback | undefined = planned.length < requests.length ? { type: 'missing' } : undefined;
   const copies: Copy[] = [];

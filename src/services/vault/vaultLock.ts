@@ -33,7 +33,8 @@ export function vaultLock({ device, lastActiveAt, publish }: VaultLockParts): Va
     clearTimeout(timer);
     publish((status = next));
     // Recents takes its picture as the app leaves, so the window stays secured until the app is back.
-    if (next !== 'open' && next !== 'asking' && isSecured && lifecycle.isInFront()) timer = setTimeout(uncover, UNCOVER_MS);
+    if (next !== 'open' && next !== 'asking' && isSecured && lifecycle.isInFront())
+      timer = setTimeout(uncover, UNCOVER_MS);
   }
 
   function uncover(): void {
