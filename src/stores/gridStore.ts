@@ -9,7 +9,7 @@ export interface GridState {
   items: readonly MediaItem[];
   /** Selection mode is on while this holds anything. */
   selected: Runs;
-  /** While the scrubber races, only these tiles show a picture. Null otherwise. */
+  /** While the list races, only these tiles show a picture. Null otherwise. */
   pictured: Run | null;
 }
 

@@ -1,11 +1,10 @@
-import { use, useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 
 import { PinnedHeader } from '@/components/PinnedHeader/PinnedHeader';
 import { Scrubber } from '@/components/Scrubber/Scrubber';
-import { GridContext } from '@/hooks/grid/gridContext';
 import type { GridDriver } from '@/hooks/grid/GridDriver';
 import { useDragSelect } from '@/hooks/grid/useDragSelect';
 import { useGridPinch } from '@/hooks/grid/useGridPinch';
@@ -23,7 +22,7 @@ interface MediaGridProps {
 export function MediaGrid({ plan, driver, onHeaderPress }: MediaGridProps): ReactNode {
   const area = useRef<View>(null);
   const pinch = useGridPinch(driver, plan.columns);
-  const dragSelect = useDragSelect(driver, use(GridContext).store, area, pinch.hadTwoFingers);
+  const dragSelect = useDragSelect(driver, area, pinch.hadTwoFingers);
 
   return (
     <View ref={area} style={[styles.grid, { width: plan.width }]}>

@@ -41,6 +41,7 @@ export const Tile = memo(function Tile({ item, index, width, height, gap, radius
   const { store, press } = use(GridContext);
   const flags = useSyncExternalStore(store.subscribe, () => flagsOf(store.getState(), index));
   const isSelected = (flags & SELECTED) !== 0;
+  const isBare = (flags & BARE) !== 0;
   const box = [styles.tile, { width, height, marginHorizontal: gap / 2, borderRadius: radius }];
 
   return (
@@ -56,8 +57,8 @@ export const Tile = memo(function Tile({ item, index, width, height, gap, radius
       onPress={() => press(index)}
       style={({ pressed }) => (pressed ? [box, styles.pressed] : box)}
     >
-      <Thumbnail item={flags & BARE ? null : item} style={styles.picture} />
-      {hasBadges(item) && <TileBadges item={item} />}
+      <Thumbnail item={isBare ? null : item} style={styles.picture} />
+      {!isBare && hasBadges(item) && <TileBadges item={item} />}
       {isSelected && (
         <View style={[styles.outline, { borderRadius: radius }]}>
           <CheckMark checked />

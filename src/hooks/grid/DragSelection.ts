@@ -1,7 +1,6 @@
 import { itemAt, itemNear, maxOffset } from '@/models/gridGeometry';
 import type { MediaItem } from '@/models/media';
 import { runsCover, withRun, type Runs } from '@/models/selection';
-import type { GridStore } from '@/stores/gridStore';
 
 import type { GridDriver } from './GridDriver';
 
@@ -29,10 +28,7 @@ const LEAST_TRAVEL = 16;
 export class DragSelection {
   private drag: Drag | null = null;
 
-  constructor(
-    private readonly driver: GridDriver,
-    private readonly store: GridStore,
-  ) {}
+  constructor(private readonly driver: GridDriver) {}
 
   readonly isActive = (): boolean => this.drag !== null;
 
@@ -41,7 +37,7 @@ export class DragSelection {
     const { geometry, offset } = this.driver;
     const from = geometry ? itemAt(geometry, finger.x, offset + finger.y) : undefined;
     if (from === undefined) return false;
-    const { items, selected } = this.store.getState();
+    const { items, selected } = this.driver.store.getState();
     const selects = !runsCover(selected, from, from + 1);
     this.drag = { items, before: selected, selects, from, to: -1, start: finger, finger };
     this.move(finger);
@@ -61,7 +57,7 @@ export class DragSelection {
     if (to === drag.to) return;
     drag.to = to;
     const run = [Math.min(drag.from, to), Math.max(drag.from, to) + 1] as const;
-    this.store.setState({ selected: withRun(drag.before, run, drag.selects) });
+    this.driver.store.setState({ selected: withRun(drag.before, run, drag.selects) });
   }
 
   end(): void {

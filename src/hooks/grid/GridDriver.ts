@@ -13,6 +13,9 @@ import {
 } from '@/models/gridGeometry';
 import type { Cell, GridPlan } from '@/models/gridPlan';
 import { offsetOfPlace, placeAt, type Place } from '@/models/place';
+import { newGridStore } from '@/stores/gridStore';
+
+import { PictureHold } from './PictureHold';
 
 export interface SectionSpan {
   section: number;
@@ -36,6 +39,8 @@ const SIZE_SLACK = 4;
 export class GridDriver {
   /** Driven by the scroll view itself, off the JS thread. */
   readonly scrollY = new Animated.Value(0);
+  readonly store = newGridStore();
+  readonly pictures = new PictureHold(this.store);
   readonly view = createStore<GridView>(() => ({ geometry: null, section: 0, nearby: [] }));
   private readonly scrollListeners = new Set<(offset: number) => void>();
   private list: FlashListRef<Cell> | null = null;
@@ -107,13 +112,14 @@ export class GridDriver {
 
   /** Returns false for an event from before the last change of plan, which the list must not act on. */
   report({ contentOffset, contentSize }: NativeScrollEvent): boolean {
-    const { landing } = this;
+    const { landing, geometry } = this;
+    if (!geometry) return true;
     if (landing) {
-      const { geometry } = this;
-      const isOldContent = geometry && Math.abs(contentSize.height - contentHeight(geometry)) > SIZE_SLACK;
+      const isOldContent = Math.abs(contentSize.height - contentHeight(geometry)) > SIZE_SLACK;
       if (isOldContent && Math.abs(contentOffset.y - landing.offset) > PIXEL_SLACK) return false;
       this.landing = null;
     }
+    this.pictures.onScroll(geometry, this.offset, contentOffset.y);
     this.publish(contentOffset.y);
     this.scrollListeners.forEach((listener) => listener(contentOffset.y));
     return true;

@@ -5,7 +5,6 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { LONG_PRESS_MS } from '@/constants/theme';
 import { useAppServices } from '@/providers/servicesContext';
-import type { GridStore } from '@/stores/gridStore';
 
 import { DragSelection } from './DragSelection';
 import type { GridDriver } from './GridDriver';
@@ -14,12 +13,12 @@ import { holdScrollWhile } from './holdScrollWhile';
 /** One gesture for the whole grid: a tile is recycled while the drag scrolls, and could not keep it. */
 export function useDragSelect(
   driver: GridDriver,
-  store: GridStore,
+
   area: RefObject<View | null>,
   hadTwoFingers: SharedValue<boolean>,
 ): PanGesture {
   const { shell } = useAppServices().device;
-  const selection = useMemo(() => new DragSelection(driver, store), [driver, store]);
+  const selection = useMemo(() => new DragSelection(driver), [driver]);
 
   useEffect(() => {
     const release = holdScrollWhile(area.current, selection.isActive);

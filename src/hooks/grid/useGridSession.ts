@@ -7,7 +7,7 @@ import { useBackPress } from '@/hooks/shell/useBackPress';
 import type { GridPlan } from '@/models/gridPlan';
 import type { ListSource } from '@/models/listSource';
 import { reportFirstPaint } from '@/stores/firstPaint';
-import { followItems, isSelecting, leaveSelection, newGridStore, toggleRun } from '@/stores/gridStore';
+import { followItems, isSelecting, leaveSelection, toggleRun } from '@/stores/gridStore';
 
 import type { GridHandles } from './gridContext';
 import { GridDriver } from './GridDriver';
@@ -29,7 +29,7 @@ export function useGridSession(source: ListSource): GridSession {
   const items = useListItems(source);
   const plan = useGridPlan(items, isFocused);
   const [driver] = useState(() => new GridDriver());
-  const [store] = useState(newGridStore);
+  const { store } = driver;
   // A screen's list never changes its name, though the object that names it may.
   const [list] = useState(source);
   const inSelection = useStore(store, isSelecting);

@@ -1,4 +1,4 @@
-import { use, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -6,7 +6,6 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { maxOffset } from '@/models/gridGeometry';
 import { useAppServices } from '@/providers/servicesContext';
 
-import { GridContext } from './gridContext';
 import type { GridDriver } from './GridDriver';
 import { Scrubbing } from './Scrubbing';
 
@@ -24,11 +23,7 @@ export interface ScrubberState {
 /** The handle follows the list while that scrolls; while it is held, it follows the finger on the UI thread. */
 export function useScrubber(driver: GridDriver, trackLength: number): ScrubberState {
   const { shell } = useAppServices().device;
-  const { store } = use(GridContext);
-  const scrubbing = useMemo(
-    () => new Scrubbing(driver, store, () => shell.haptic('tick')),
-    [driver, store, shell],
-  );
+  const scrubbing = useMemo(() => new Scrubbing(driver, () => shell.haptic('tick')), [driver, shell]);
   const share = useSharedValue(0);
   const grab = useSharedValue({ share: 0, y: 0 });
   const [isHeld, setHeld] = useState(false);
