@@ -53,6 +53,11 @@ export class Touch {
     return this.send('touchEnd', []);
   }
 
+  /** Moves the finger that is down in one step, and lifts it at once. */
+  async flick(to: Point): Promise<void> {
+    await Promise.all([this.send('touchMove', [to]), this.up()]);
+  }
+
   // Sent without waiting in between, so that a busy machine cannot stretch a tap into a long press.
   async tap(spot: Spot): Promise<void> {
     const point = await pointOf(spot);
