@@ -41,7 +41,7 @@ test('an empty library says so, and fills when a photo arrives', async ({ page, 
 
 test('a failed load offers Try again', async ({ page, openApp, faults }) => {
   let isDown = true;
-  await page.route(/\/rows/, (route) => (isDown ? route.fulfill({ status: 500 }) : route.fallback()));
+  await page.route(/\/library\//, (route) => (isDown ? route.fulfill({ status: 500 }) : route.fallback()));
   await openApp({ rows: numberedRows(3) });
   await expect(page.getByText('Couldn’t load your library')).toBeVisible();
   isDown = false;

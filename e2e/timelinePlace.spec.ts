@@ -85,7 +85,7 @@ test('at the very top, a new photo appears', async ({ page, openApp }) => {
 test('the tile at the top stays put as the rest of the library arrives', async ({ page, openApp }) => {
   let letThrough;
   const held = new Promise((resolve) => (letThrough = resolve));
-  await page.route(/\/rows\/\d/, (route) => held.then(() => route.fallback()));
+  await page.route(/\/library\/[1-9]/, (route) => held.then(() => route.fallback()));
   await openApp({ rows });
   await expect(tile(page, numbered(0))).toBeVisible();
   await expectKept(page, firstWholeTile(await scrollGrid(page, 3000)), letThrough);

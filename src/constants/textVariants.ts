@@ -6,7 +6,7 @@ const STRONG = 'Inter_600SemiBold';
 
 // Large text grows less than body text, as it does on Android 14 and later.
 const variants = {
-  display: { family: TITLE, size: 28, maxScale: 1.15 },
+  display: { family: TITLE, size: 28, maxScale: 1.1 },
   title: { family: TITLE, size: 24, maxScale: 1.25 },
   heading: { family: TITLE, size: 18, maxScale: 1.7 },
   section: { family: TITLE, size: 16, maxScale: 1.55 },

@@ -112,7 +112,7 @@ export function GridControls(): ReactNode {
 }
 
 const useSheet = themedStyles(({ colors }) => ({
-  segments: { flexDirection: 'row', paddingHorizontal: 2, marginRight: space.xs },
+  segments: { flexDirection: 'row', paddingHorizontal: 2 },
   track: {
     position: 'absolute',
     left: 0,

@@ -25,9 +25,9 @@ export function MediaGrid({ plan, driver, onHeaderPress }: MediaGridProps): Reac
   const dragSelect = useDragSelect(driver, area, pinch.hadTwoFingers);
 
   return (
-    <View ref={area} style={[styles.grid, { width: plan.width }]}>
+    <View style={[styles.grid, { width: plan.width }]}>
       <GestureDetector gesture={Gesture.Race(pinch.gesture, dragSelect)} touchAction="pan-y">
-        <View collapsable={false} style={styles.grid}>
+        <View ref={area} collapsable={false} style={styles.grid}>
           <Animated.View style={[styles.scaled, pinch.style]}>
             <CellList plan={plan} driver={driver} />
           </Animated.View>

@@ -34,7 +34,7 @@ export function Thumbnail({ item, style }: ThumbnailProps): ReactNode {
       cachePolicy={item?.stored ? 'none' : 'memory-disk'}
       contentFit="cover"
       autoplay={false}
-      alt=""
+      accessibilityLabel=""
       style={style}
       onError={() => setBroken(version)}
     />
