@@ -17,6 +17,7 @@ import { ViewerScreen } from '@/screens/ViewerScreen';
 import { useCatalogue } from '@/stores/catalogueStore';
 
 import { Tabs } from './Tabs';
+import { useBackThroughScreens } from './useBackThroughScreens';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -26,6 +27,7 @@ export function Screens(): ReactNode {
   const isGated = useCatalogue(({ access }) => access === 'missing' || access === 'blocked');
   const animation = useReducedMotion() ? 'none' : 'default';
   const [isViewing, setIsViewing] = useState(false);
+  const navigation = useBackThroughScreens();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
 
   return (
@@ -35,6 +37,7 @@ export function Screens(): ReactNode {
         <AccessGateScreen />
       ) : (
         <NavigationContainer
+          ref={navigation}
           theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
           documentTitle={{ enabled: false }}
           onStateChange={(state) => setIsViewing(state?.routes[state.index]?.name === 'Viewer')}

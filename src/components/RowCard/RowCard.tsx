@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { Glyph, type GlyphName } from '@/components/Glyph/Glyph';
 import { Label } from '@/components/Label/Label';
 import { Tappable } from '@/components/Tappable/Tappable';
+import { textMetrics } from '@/constants/textVariants';
 import { corner, space } from '@/constants/theme';
 import { useBarClearance } from '@/hooks/shell/useBarClearance';
 import { themedStyles } from '@/hooks/theme/themedStyles';
@@ -44,45 +45,53 @@ interface RowText {
   description: string;
 }
 
-function RowHead({ glyph, title, description }: RowText): ReactNode {
-  return (
-    <>
-      <GlyphBox glyph={glyph} />
-      <View style={useSheet().fill}>
-        <Label variant="bodyStrong">{title}</Label>
-        <Label variant="small" tone="quiet">
-          {description}
-        </Label>
-      </View>
-    </>
-  );
-}
-
 /** A row, with its control under it if it has one. */
-export function CardRow({ children, ...text }: RowText & { children?: ReactNode }): ReactNode {
+export function CardRow({
+  glyph,
+  title,
+  description,
+  children,
+}: RowText & { children?: ReactNode }): ReactNode {
   const styles = useSheet();
   return (
     <View>
       <View style={styles.row}>
-        <RowHead {...text} />
+        <GlyphBox glyph={glyph} />
+        <View style={styles.fill}>
+          <Label variant="bodyStrong">{title}</Label>
+          <Label variant="small" tone="quiet">
+            {description}
+          </Label>
+        </View>
       </View>
       {children !== undefined && <View style={styles.control}>{children}</View>}
     </View>
   );
 }
 
-/** A row that opens another screen. */
-export function LinkRow({ onPress, ...text }: RowText & { onPress: () => void }): ReactNode {
+/** A row that opens another screen. Its description lies over the button, whose text is its name alone. */
+export function LinkRow({
+  glyph,
+  title,
+  description,
+  onPress,
+}: RowText & { onPress: () => void }): ReactNode {
+  const styles = useSheet();
   return (
-    <Tappable
-      label={text.title}
-      accessibilityHint={text.description}
-      style={useSheet().row}
-      onPress={onPress}
-    >
-      <RowHead {...text} />
-      <Glyph name="chevron-forward" size={18} tone="quiet" />
-    </Tappable>
+    <View>
+      <Tappable label={title} style={styles.row} onPress={onPress}>
+        <GlyphBox glyph={glyph} />
+        <Label variant="bodyStrong" style={styles.linkTitle}>
+          {title}
+        </Label>
+        <Glyph name="chevron-forward" size={18} tone="quiet" />
+      </Tappable>
+      <View style={styles.linkDescription}>
+        <Label variant="small" tone="quiet">
+          {description}
+        </Label>
+      </View>
+    </View>
   );
 }
 
@@ -107,6 +116,13 @@ const useSheet = themedStyles(({ colors, fontScale }) => ({
     backgroundColor: colors.raised,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: ROW_GAP },
+  linkTitle: { flex: 1, marginBottom: textMetrics('small', fontScale).lineHeight },
+  linkDescription: {
+    marginTop: -textMetrics('small', fontScale).lineHeight,
+    marginLeft: GLYPH_BOX_SIDE + ROW_GAP,
+    marginRight: space.lg,
+    pointerEvents: 'none',
+  },
   // Large text needs the card's whole width.
   control: { marginTop: space.xs, marginLeft: fontScale > 1.3 ? 0 : GLYPH_BOX_SIDE + ROW_GAP },
 }));

@@ -27,7 +27,6 @@ export function NumberSetting({ name, label, unit, keypad, complaint }: NumberSe
           label={label}
           value={text}
           inputMode={keypad}
-          selectTextOnFocus
           isWrong={!isValid}
           style={styles.field}
           onChangeText={type}

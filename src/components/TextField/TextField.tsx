@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { textMetrics } from '@/constants/textVariants';
@@ -7,7 +7,6 @@ import { themedStyles } from '@/hooks/theme/themedStyles';
 import { useAppTheme } from '@/providers/themeContext';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
-  ref?: Ref<TextInput>;
   label: string;
   isWrong?: boolean;
   before?: ReactNode;

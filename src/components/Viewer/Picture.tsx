@@ -14,7 +14,7 @@ export function Picture({ item, ...image }: ImageProps & { item: MediaItem }): R
       recyclingKey={`${item.id} ${item.modifiedAt}`}
       cachePolicy={item.stored ? 'none' : 'memory'}
       contentFit="contain"
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       {...image}
     />

@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { Dimensions, StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { overPhoto } from '@/constants/theme';
@@ -38,7 +37,7 @@ interface StageProps {
 export function Stage({ paging, playback, onTap, onClose }: StageProps): ReactNode {
   const { items, index, page, turnTo } = paging;
   const item = items[index]!;
-  const { width, height } = useSafeAreaFrame();
+  const [{ width, height }, setSize] = useState<Size>(() => Dimensions.get('window'));
   const motion = useStageMotion();
   const [isZoomed, setZoomed] = useState(false);
   // The index can lack a photo's size, or give it unrotated. The decoded picture knows.
@@ -82,6 +81,7 @@ export function Stage({ paging, playback, onTap, onClose }: StageProps): ReactNo
         onAccessibilityAction={act}
         collapsable={false}
         style={styles.stage}
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
       >
         <Animated.View style={[styles.backdrop, backdrop]} />
         {[-1, 0, 1].map((step) => {

@@ -9,6 +9,7 @@ import type { MediaItem } from '@/models/media';
 import type { StackRoutes } from '@/models/routes';
 import { useLastViewed } from '@/stores/lastViewedStore';
 import { showNotice } from '@/stores/noticeStore';
+import { useVault } from '@/stores/vaultStore';
 
 /** Pages are numbered from the one opened, not by the list, so that a change in the list moves none of them. */
 export interface Paging {
@@ -55,10 +56,9 @@ export function useViewedItem({ source, itemId, index: tappedAt }: StackRoutes['
     if (navigation.isFocused()) navigation.goBack();
   };
   const leave = useEffectEvent(() => {
-    if (isActedOn) return close();
-    // The vault has locked, and closes its own screens.
-    if (source.kind === 'vault' && items.length === 0) return;
-    showNotice(browsingWording.viewer.vanished);
+    // A vault that locks closes its own screens.
+    if (source.kind === 'vault' && useVault.getState().status !== 'open') return;
+    if (!isActedOn) showNotice(browsingWording.viewer.vanished);
     close();
   });
   const shownId = item?.id;
