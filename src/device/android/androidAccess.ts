@@ -1,4 +1,3 @@
-import { presentPermissionsPicker } from 'expo-media-library';
 import { Linking, PermissionsAndroid, Platform, type Permission } from 'react-native';
 
 import type { AccessLevel, MediaAccess } from '../mediaAccess';
@@ -45,8 +44,9 @@ export function androidAccess(): MediaAccess {
   return {
     level,
     request,
+    // Under partial access, Android answers a new request with its picker.
     async changeSelection() {
-      await (apiLevel >= ANDROID_14 ? presentPermissionsPicker(['photo', 'video']) : request());
+      await request();
     },
     openSettings: () => Linking.openSettings(),
     hasLocation: () => check(LOCATION),

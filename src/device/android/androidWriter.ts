@@ -1,7 +1,7 @@
 import { Asset } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
-import { PRIMARY_VOLUME, type MediaFolder, type MediaKind } from '@/models/media';
+import type { MediaFolder, MediaKind } from '@/models/media';
 
 import { DeviceError } from '../deviceError';
 import type { Consent, MediaWriter } from '../mediaStore';
@@ -9,7 +9,7 @@ import type { Consent, MediaWriter } from '../mediaStore';
 import { privateUri } from './androidFiles';
 import type { GalleryMedia } from './galleryMedia';
 import { callNative, codeOf } from './nativeErrors';
-import { fileUriOf, placeOfPath, placeOfUri } from './storagePaths';
+import { fileUriOf, placeOfPath } from './storagePaths';
 
 const tables: Record<MediaKind, string> = { photo: 'images/media', video: 'video/media' };
 const mimeTypes: Record<MediaKind, string> = { photo: 'image/*', video: 'video/*' };
@@ -26,6 +26,16 @@ async function deleteWithConsent(ids: readonly string[]): Promise<Consent> {
     if (codeOf(error) === 'ERR_PERMISSIONS') return 'refused';
     throw error;
   }
+}
+
+/** expo-sharing takes one file, and turns down one on a card or in another profile's storage. */
+async function sharedAsFile(id: string, mimeType: string): Promise<boolean> {
+  const uri = await fileUriOf(id);
+  if (uri === null) throw new DeviceError('missing');
+  return shareAsync(uri, { mimeType }).then(
+    () => true,
+    () => false,
+  );
 }
 
 export function androidWriter(native: GalleryMedia): MediaWriter {
@@ -68,12 +78,7 @@ export function androidWriter(native: GalleryMedia): MediaWriter {
         if (!first) return;
         const isMixed = items.some(({ mediaType }) => mediaType !== first.mediaType);
         const mimeType = isMixed ? '*/*' : mimeTypes[first.mediaType];
-        if (items.length === 1) {
-          const uri = await fileUriOf(first.uri);
-          if (uri === null) throw new DeviceError('missing');
-          // expo-sharing takes one file, and none from a card.
-          if (placeOfUri(uri).folder.volume === PRIMARY_VOLUME) return shareAsync(uri, { mimeType });
-        }
+        if (items.length === 1 && (await sharedAsFile(first.uri, mimeType))) return;
         await native.share(
           items.map(({ uri }) => uri),
           mimeType,

@@ -3,9 +3,9 @@ import type { Coordinates } from '@/models/media';
 const EXIF_DATE = /^([1-9]\d{3})[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
 const ISO_6709 = /^([+-]\d+(?:\.\d+)?)([+-]\d+(?:\.\d+)?)/;
 
-/** Cameras with no clock write zeros or blanks, which count as no date. */
+/** Zeros or blanks count as no date. So does plain `DateTime`, which is when the file was last edited. */
 export function dateOfExif(tags: Record<string, unknown>): string | null {
-  for (const text of [tags.DateTimeOriginal, tags.DateTimeDigitized, tags.DateTime]) {
+  for (const text of [tags.DateTimeOriginal, tags.DateTimeDigitized]) {
     const parts = EXIF_DATE.exec(String(text));
     if (parts) return `${parts[1]}-${parts[2]}-${parts[3]}T${parts[4]}`;
   }
