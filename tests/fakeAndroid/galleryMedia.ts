@@ -1,5 +1,4 @@
 // The local Kotlin module's arguments, results and error codes, over the stand-in's model of Android's rules.
-import { standInWriter } from '@/device/standIn/standInWriter';
 import { folderAt } from '@/models/media';
 
 import {
@@ -10,6 +9,7 @@ import {
   pathOnDisk,
   privatePathOf,
   readableItem,
+  systemWriter,
 } from './state';
 
 const codes = {
@@ -20,7 +20,7 @@ const codes = {
 };
 
 const withWriter = (work) =>
-  work(standInWriter(android.phone, android.prompts)).catch((error) => {
+  work(systemWriter()).catch((error) => {
     throw codedError(codes[error.fault] ?? 'ERR_UNEXPECTED');
   });
 

@@ -1,5 +1,3 @@
-import { standInWriter } from '@/device/standIn/standInWriter';
-
 import {
   android,
   codedError,
@@ -8,6 +6,7 @@ import {
   itemOfContentUri,
   pathOnDisk,
   readableItem,
+  systemWriter,
 } from './state';
 
 export { AssetField } from '../../node_modules/expo-media-library/src/types/AssetField';
@@ -102,6 +101,11 @@ export class Asset {
     return fileUriOf(pathOnDisk(item));
   }
 
+  async getFavorite() {
+    android.calls.push('getFavorite');
+    return itemOfContentUri(this.id)?.isFavorite ?? false;
+  }
+
   async getExif() {
     android.calls.push('getExif');
     const { exifDate } = readableItem(this.id);
@@ -118,7 +122,7 @@ export class Asset {
     android.calls.push('delete');
     const items = assets.map(({ id }) => itemOfContentUri(id));
     if (items.includes(undefined)) throw codedError('ERR_UNEXPECTED');
-    const consent = await standInWriter(android.phone, android.prompts).delete(items.map(({ id }) => id));
+    const consent = await systemWriter().delete(items.map(({ id }) => id));
     if (consent === 'refused') throw codedError('ERR_PERMISSIONS');
   }
 }

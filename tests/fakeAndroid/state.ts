@@ -1,5 +1,7 @@
 // The fakes in this folder give the libraries' JavaScript API as their sources have it: the uris, the null
 // fields and the error codes. The files and the user behind them are the stand-in's `Phone` and `Prompts`.
+import { noPictures } from '@/device/standIn/mediaUris';
+import { standInWriter } from '@/device/standIn/standInWriter';
 import { PRIMARY_VOLUME } from '@/models/media';
 
 export const android = {
@@ -12,6 +14,9 @@ export const android = {
   /** Each call that opened a share sheet, and each `writeBack`, with its arguments. */
   requests: [],
 };
+
+/** Android's own side of a write: its rules, its dialogs and the change itself. */
+export const systemWriter = () => standInWriter(android.phone, android.prompts, noPictures);
 
 export const codedError = (code) => Object.assign(new Error(code), { code });
 

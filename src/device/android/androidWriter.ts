@@ -58,11 +58,10 @@ export function androidWriter(native: GalleryMedia): MediaWriter {
           isFavorite,
         );
         // Listings name every item under `external`, whichever volume and collection it was written through.
-        return {
-          id: `content://media/external/${tables[mediaType]}/${rowId}`,
-          ...placeOfPath(path),
-          sizeBytes,
-        };
+        const id = `content://media/external/${tables[mediaType]}/${rowId}`;
+        // The file is back by now, so a failed look at its flag must not fail the write.
+        const keptFlag = isFavorite && (await new Asset(id).getFavorite().catch(() => false));
+        return { id, uri: id, thumbnailUri: id, isFavorite: keptFlag, sizeBytes, ...placeOfPath(path) };
       }),
 
     delete: (ids) => callNative(() => deleteWithConsent(ids)),
