@@ -1,6 +1,6 @@
 import { open, type FileHandle } from 'node:fs/promises';
 
-import { createFile, MP4BoxBuffer, type ISOFile } from 'mp4box';
+import { createFile, Log, MP4BoxBuffer, type ISOFile } from 'mp4box';
 
 import type { LibraryRow } from '@/device/standIn/libraryRow';
 
@@ -8,6 +8,9 @@ const MP4_FAMILY = /\.(mp4|m4v|mov|3gp)$/i;
 const CHUNK_BYTES = 1 << 20;
 // Android and Apple keep the position in different boxes, both as ISO 6709 text.
 const POSITION = /([+-]\d\d\.\d+)([+-]\d{3}\.\d+)/;
+
+// mp4box prints an error for each vendor's box that it cannot name, and no log level stops that.
+Log.error = Log.debug;
 
 async function bytesAt(file: FileHandle, position: number, length: number): Promise<ArrayBuffer> {
   const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, position);
