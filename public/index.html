@@ -16,6 +16,7 @@
       html,
       body {
         overflow: hidden;
+        overscroll-behavior: none;
         background: light-dark(#fafaf7, #161613);
       }
       #root {
@@ -23,7 +24,6 @@
       }
       /* Pinches, double taps, long presses and edge swipes belong to the app, as on a phone. */
       * {
-        overscroll-behavior: none;
         -webkit-tap-highlight-color: transparent;
       }
       :where(#root, #root *) {
