@@ -24,6 +24,7 @@ async function expectShown(page, { mediaType, width, height }) {
 
 async function expectDetails(page, file) {
   const detail = (name) => page.getByTestId(`detail:${name}`);
+  await expect(detail('size')).toBeInViewport();
   await expect(detail('filename')).toHaveText(path.posix.basename(file.path));
   await expect(detail('folder')).toHaveText(path.posix.dirname(file.path));
   await expect(detail('dimensions')).toHaveText(`${file.width} × ${file.height}`);

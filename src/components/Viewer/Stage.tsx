@@ -8,7 +8,7 @@ import { overPhoto } from '@/constants/theme';
 import { browsingWording } from '@/constants/wording/browsing';
 import type { Playback } from '@/hooks/viewer/Playback';
 import { useStageDrag } from '@/hooks/viewer/useStageDrag';
-import { setZoom, useStageMotion } from '@/hooks/viewer/useStageMotion';
+import { setZoom, type StageMotion } from '@/hooks/viewer/useStageMotion';
 import { useStageZoom } from '@/hooks/viewer/useStageZoom';
 import type { Paging } from '@/hooks/viewer/useViewedItem';
 import { spokenItem } from '@/models/itemLabels';
@@ -28,17 +28,17 @@ const spokenActions = [
 
 interface StageProps {
   paging: Paging;
+  motion: StageMotion;
   playback: Playback;
   onTap: () => void;
   onClose: () => void;
 }
 
 /** The item and its two neighbours, and every gesture on them. */
-export function Stage({ paging, playback, onTap, onClose }: StageProps): ReactNode {
+export function Stage({ paging, motion, playback, onTap, onClose }: StageProps): ReactNode {
   const { items, index, page, turnTo } = paging;
   const item = items[index]!;
   const [{ width, height }, setSize] = useState<Size>(() => Dimensions.get('window'));
-  const motion = useStageMotion();
   const [isZoomed, setZoomed] = useState(false);
   // The index can lack a photo's size, or give it unrotated. The decoded picture knows.
   const [decoded, setDecoded] = useState<{ id: string; size: Size } | null>(null);

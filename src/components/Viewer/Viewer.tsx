@@ -7,6 +7,7 @@ import { browsingWording } from '@/constants/wording/browsing';
 import type { ItemAction } from '@/hooks/actions/useItemActions';
 import { useBars } from '@/hooks/viewer/useBars';
 import { usePlayback } from '@/hooks/viewer/usePlayback';
+import { useStageMotion } from '@/hooks/viewer/useStageMotion';
 import type { Paging } from '@/hooks/viewer/useViewedItem';
 
 import { ActionRow } from './ActionRow';
@@ -25,6 +26,7 @@ interface ViewerProps {
 export function Viewer({ paging, actions, onAction, onClose }: ViewerProps): ReactNode {
   const item = paging.items[paging.index]!;
   const playback = usePlayback(item);
+  const motion = useStageMotion();
   const bars = useBars(playback);
   const [showsDetails, setShowsDetails] = useState(false);
 
@@ -38,9 +40,9 @@ export function Viewer({ paging, actions, onAction, onClose }: ViewerProps): Rea
     >
       <StatusBar style="light" />
       <View aria-hidden={showsDetails} style={styles.fill}>
-        <Stage paging={paging} playback={playback} onTap={bars.toggle} onClose={onClose} />
+        <Stage paging={paging} motion={motion} playback={playback} onTap={bars.toggle} onClose={onClose} />
         {bars.areShown && (
-          <ViewerBars paging={paging} onHold={bars.setHeld} onClose={onClose}>
+          <ViewerBars paging={paging} pull={motion.pull} onHold={bars.setHeld} onClose={onClose}>
             {item.mediaType === 'video' && <VideoControls key={item.id} item={item} playback={playback} />}
             <ActionRow
               item={item}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GlyphButton } from '@/components/GlyphButton/GlyphButton';
@@ -10,8 +11,12 @@ import type { Paging } from '@/hooks/viewer/useViewedItem';
 import { periodTitle } from '@/models/itemLabels';
 import { numberLabel } from '@/utils/format';
 
+// The bars are gone once the picture has been pulled down this far.
+const FADE_DISTANCE = 80;
+
 interface ViewerBarsProps {
   paging: Paging;
+  pull: SharedValue<number>;
   onHold: (isHeld: boolean) => void;
   onClose: () => void;
   /** The bottom bar's rows. */
@@ -19,7 +24,7 @@ interface ViewerBarsProps {
 }
 
 export function ViewerBars({
-  paging: { items, index },
+  paging: { items, index }, pull,
   onHold,
   onClose,
   children,
@@ -27,9 +32,10 @@ export function ViewerBars({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const item = items[index]!;
   const sides = { paddingLeft: left + space.xs, paddingRight: right + space.xs };
+  const fade = useAnimatedStyle(() => ({ opacity: Math.max(0, 1 - pull.get() / FADE_DISTANCE) }));
   return (
     <>
-      <View style={[styles.bar, sides, { top: 0, paddingTop: top }]}>
+      <Animated.View style={[styles.bar, sides, fade, { top: 0, paddingTop: top }]}>
         <View style={styles.titleRow}>
           <GlyphButton label="Back" glyph="chevron-back" tone="overPhoto" onPress={onClose} />
           <View style={styles.titles}>
@@ -52,15 +58,15 @@ export function ViewerBars({
             </View>
           </View>
         </View>
-      </View>
-      <View
-        style={[styles.bar, sides, { bottom: 0, paddingBottom: bottom }]}
+      </Animated.View>
+      <Animated.View
+        style={[styles.bar, sides, fade, { bottom: 0, paddingBottom: bottom }]}
         onTouchStart={() => onHold(true)}
         onTouchEnd={() => onHold(false)}
         onTouchCancel={() => onHold(false)}
       >
         <View style={styles.rows}>{children}</View>
-      </View>
+      </Animated.View>
     </>
   );
 }

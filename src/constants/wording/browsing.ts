@@ -35,7 +35,7 @@ export const browsingWording = {
     },
   },
   search: {
-    field: 'File name or date',
+    field: 'Name or date',
     clearText: 'Clear text',
     mediaType: 'Media type',
     mediaTypes: { all: 'All', photo: 'Photo', video: 'Video' },

@@ -2,7 +2,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { clamped, panned, panReach, swipeDirection, UNZOOMED, type Framing } from '@/models/zoom';
+import { clamped, panned, panReach, swipeDirection, UNZOOMED, type Framing, type Point } from '@/models/zoom';
 
 import { PAGE_GAP, setZoom, SETTLE, zoomOf, type StageMotion } from './useStageMotion';
 import type { Paging } from './useViewedItem';
@@ -25,12 +25,12 @@ export function useStageDrag(
   const firstPage = page - index;
   const lastPage = firstPage + items.length - 1;
 
-  const travel = (finger: { absoluteX: number; absoluteY: number }): { x: number; y: number } => {
+  const travel = (finger: { absoluteX: number; absoluteY: number }): Point => {
     'worklet';
     return { x: finger.absoluteX - touch.get().x, y: finger.absoluteY - touch.get().y };
   };
 
-  const follow = (by: { x: number; y: number }): void => {
+  const follow = (by: Point): void => {
     'worklet';
     const { kind, zoom, position } = start.get();
     if (kind === 'pan') return setZoom(motion, panned(zoom, by, framing));
