@@ -22,10 +22,8 @@ export interface NameIndex {
   ends: readonly number[];
 }
 
-export const emptyNameIndex: NameIndex = { items: [], names: [], text: '', ends: [] };
-
 /** Both lists are newest first, so one walk finds the names that `before` has folded already. */
-export function indexNames(items: readonly MediaItem[], before: NameIndex): NameIndex {
+function indexNames(items: readonly MediaItem[], before: NameIndex): NameIndex {
   if (items === before.items) return before;
   const { items: oldItems, names: oldNames } = before;
   const oldCount = oldItems.length;
@@ -39,6 +37,14 @@ export function indexNames(items: readonly MediaItem[], before: NameIndex): Name
     ends[index] = end += name.length + 1;
   }
   return { items, names, text: names.join(SEPARATOR), ends };
+}
+
+export type NameIndexer = (items: readonly MediaItem[]) => NameIndex;
+
+/** Remembers its last index, and so folds each item's name once. */
+export function newNameIndexer(): NameIndexer {
+  let index: NameIndex = { items: [], names: [], text: '', ends: [] };
+  return (items) => (index = indexNames(items, index));
 }
 
 /** The items from `first` up to `end` whose names hold `text`, in order. */

@@ -4,7 +4,7 @@ import { firstIndexWhere } from '@/utils/firstIndexWhere';
 
 import { dateInName } from './itemDate';
 import { newestFirst, type MediaItem, type MediaKind } from './media';
-import { emptyNameIndex, indexNames, itemsNamed, type NameIndex } from './nameIndex';
+import { itemsNamed, newNameIndexer, type NameIndex, type NameIndexer } from './nameIndex';
 import type { Run } from './selection';
 import { typedDateSpans, type TimeSpan } from './typedDate';
 
@@ -65,13 +65,11 @@ function matchingText(index: NameIndex, text: string, [first, end]: Run, now: nu
 export type ItemFinder = (items: Items, query: SearchQuery, now: number) => Items;
 
 /** Searches a newest-first list. It folds names at the first typed search, and keeps them for the next. */
-export function newItemFinder(): ItemFinder {
-  let index = emptyNameIndex;
+export function newItemFinder(indexOf: NameIndexer = newNameIndexer()): ItemFinder {
   return (items, { text, mediaType, dates, favouritesOnly }, now) => {
     const typed = text.trim();
-    if (typed) index = indexNames(items, index);
     const run = runWithin(items, dates);
-    const pool = typed ? matchingText(index, typed, run, now) : items.slice(...run);
+    const pool = typed ? matchingText(indexOf(items), typed, run, now) : items.slice(...run);
     if (mediaType === 'all' && !favouritesOnly) return pool;
     return pool.filter(
       (item) => (mediaType === 'all' || item.mediaType === mediaType) && (item.isFavorite || !favouritesOnly),

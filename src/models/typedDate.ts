@@ -4,8 +4,6 @@ import { addYears } from 'date-fns/addYears';
 import { parse } from 'date-fns/parse';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import { shortDateLabel } from '@/utils/format';
-
 /** Local time from `from` up to, but not including, `until`. */
 export interface TimeSpan {
   from: number;
@@ -17,10 +15,6 @@ export const spanOfDays = (first: number, last: number): TimeSpan => ({
   from: startOfDay(first).getTime(),
   until: startOfDay(addDays(last, 1)).getTime(),
 });
-
-/** "12 Jun 2024", or "12 Jun 2024 – 3 Jul 2024". */
-export const spanLabel = ({ from, until }: TimeSpan): string =>
-  [...new Set([from, until - 1].map(shortDateLabel))].join(' – ');
 
 // The shape of what was typed (Y a year, N a short number, W a word, C a compact date), and its readings.
 const readings: Record<string, string[]> = {

@@ -9,7 +9,8 @@ import { TextButton } from '@/components/TextButton/TextButton';
 import { space } from '@/constants/theme';
 import { browsingWording } from '@/constants/wording/browsing';
 import { useTabBarPlace } from '@/hooks/shell/useTabBarPlace';
-import { spanLabel, type TimeSpan } from '@/models/typedDate';
+import { spanLabel } from '@/models/spanLabel';
+import type { TimeSpan } from '@/models/typedDate';
 
 const wording = browsingWording.search;
 // The calendar brings lodash and every locale with it, which start-up should not wait for.

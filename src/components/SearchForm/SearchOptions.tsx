@@ -7,7 +7,7 @@ import { textMetrics } from '@/constants/textVariants';
 import { corner, space, TOUCH_TARGET } from '@/constants/theme';
 import { browsingWording } from '@/constants/wording/browsing';
 import { themedStyles } from '@/hooks/theme/themedStyles';
-import { spanLabel } from '@/models/typedDate';
+import { spanLabel } from '@/models/spanLabel';
 import { useAppTheme } from '@/providers/themeContext';
 import { changeQuery, useSearchQuery } from '@/stores/searchStore';
 

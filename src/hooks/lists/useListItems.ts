@@ -1,10 +1,10 @@
 import memoize from 'memoize-one';
 
+import { resultsOf } from '@/hooks/search/searchResults';
 import { useWhileFocused } from '@/hooks/shell/useWhileFocused';
 import { applyChips, type Chips } from '@/models/chips';
 import type { ListSource } from '@/models/listSource';
 import type { MediaItem } from '@/models/media';
-import { isBlankQuery, newItemFinder, type SearchQuery } from '@/models/search';
 import { useCatalogue } from '@/stores/catalogueStore';
 import { useChips } from '@/stores/chipStore';
 import { useSearchQuery } from '@/stores/searchStore';
@@ -22,10 +22,6 @@ const albumOf = memoize((items: Items, folderId: string) =>
   items.filter((item) => item.folder.id === folderId),
 );
 const favouritesOf = memoize((items: Items) => items.filter((item) => item.isFavorite));
-const findItems = newItemFinder();
-const resultsOf = memoize((items: Items, query: SearchQuery) =>
-  isBlankQuery(query) ? [] : findItems(items, query, Date.now()),
-);
 
 /** The live list that `source` names, newest first. The library's lists stand still while the screen is hidden. */
 export function useListItems(source: ListSource): Items {

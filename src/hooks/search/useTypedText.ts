@@ -2,6 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { changeQuery, useSearchQuery } from '@/stores/searchStore';
 
+import { prepareNames } from './searchResults';
+
 const DEBOUNCE_MS = 250;
 
 /** The search field's text. It reaches the query once typing has paused. */
@@ -11,8 +13,9 @@ export function useTypedText(): [text: string, setText: (text: string) => void] 
 
   useEffect(() => {
     if (text === applied) return undefined;
-    const timer = setTimeout(() => changeQuery({ text }), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
+    // The pause would otherwise be idle, and is long enough for the first search's preparation.
+    const timers = [setTimeout(prepareNames), setTimeout(() => changeQuery({ text }), DEBOUNCE_MS)];
+    return () => timers.forEach((timer) => clearTimeout(timer));
   }, [text, applied]);
 
   return [text, setText];
