@@ -1,6 +1,6 @@
 const { transformIgnorePatterns } = require('jest-expo/android/jest-preset');
 
-const esmOnlyPackages = '@shopify/flash-list|mime|pretty-bytes';
+const esmOnlyPackages = '@shopify/flash-list|memoize-one|mime|pretty-bytes';
 
 module.exports = {
   preset: 'jest-expo/android',
