@@ -28,7 +28,7 @@ const { rows, ...options } = new Command('npm start --')
 async function main(): Promise<void> {
   const { url, itemCount } = await startPreview({
     ...options,
-    ...(rows !== undefined && { rows: await readRowsFile(rows) }),
+    ...(rows !== undefined && { rows: await readRowsFile(rows, console.warn) }),
     ports: options.port === undefined ? [DEFAULT_PORT, 0] : [options.port],
     report: console.log,
   });

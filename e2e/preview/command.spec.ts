@@ -64,17 +64,26 @@ for (const [rows, cause] of [
   [row, 'Expected a JSON array'],
   [[row, { path: 'b.jpg' }], 'row 2, "modifiedAt": Missing'],
   [[{ ...row, takenAt: '2024-06-12' }], 'row 1, "takenAt": Expected milliseconds'],
-  [[{ ...row, isFavourite: true }], '"isFavourite": Unknown field'],
+  [[{ ...row, exifDate: '01/02/2011' }], '"exifDate": Expected a date such as'],
   [[{ ...row, path: '../a.jpg' }], 'Expected a path from the root'],
   [[row, row], 'row 2: DCIM/a.jpg is listed twice'],
 ]) {
   test(`a bad rows file says: ${cause}`, async () => {
-    await expect(readRowsFile(await rowsFile(rows))).rejects.toThrow(cause);
+    await expect(readRowsFile(await rowsFile(rows), console.warn)).rejects.toThrow(cause);
   });
 }
 
 test('a rows file may start with a byte order mark', async () => {
-  expect(await readRowsFile(await rowsFile(`\uFEFF${JSON.stringify([row])}`))).toEqual([row]);
+  expect(await readRowsFile(await rowsFile(`\uFEFF${JSON.stringify([row])}`), console.warn)).toEqual([row]);
+});
+
+test('an unknown field in a row is named, and left out', async () => {
+  const lines = [];
+
+  expect(
+    await readRowsFile(await rowsFile([{ ...row, isFavourite: true }]), (line) => lines.push(line)),
+  ).toEqual([row]);
+  expect(lines).toEqual([expect.stringMatching(/unknown fields.*isFavourite/)]);
 });
 
 test('the sample spans years up to today, with every kind of item', () => {

@@ -7,12 +7,15 @@ import { PRIMARY_VOLUME } from '@/models/media';
 
 import { PreviewError } from '../PreviewError';
 
+// Only the form is checked, because cameras also write dates such as 0000-00-00.
+const EXIF_DATE = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d$/;
+
 const time = v.pipe(v.number('Expected milliseconds since 1970, as a number'), v.finite());
 const amount = v.nullish(v.pipe(v.number(), v.finite(), v.minValue(0)));
 const degrees = (limit: number): v.GenericSchema<number | null | undefined> =>
   v.nullish(v.pipe(v.number(), v.minValue(-limit), v.maxValue(limit)));
 
-const rowSchema = v.strictObject(
+const rowSchema = v.looseObject(
   {
     path: v.pipe(
       v.string(),
@@ -31,16 +34,17 @@ const rowSchema = v.strictObject(
     isFavorite: v.optional(v.boolean()),
     volume: v.optional(v.pipe(v.string(), v.nonEmpty())),
     corrupt: v.optional(v.boolean()),
-    exifDate: v.nullish(v.string()),
+    exifDate: v.nullish(
+      v.pipe(v.string(), v.regex(EXIF_DATE, 'Expected a date such as 2011-01-13T14:33:39')),
+    ),
     latitude: degrees(90),
     longitude: degrees(180),
   },
-  ({ expected }) =>
-    expected === 'never' ? 'Unknown field' : expected === 'Object' ? 'Expected an object' : 'Missing',
+  ({ expected }) => (expected === 'Object' ? 'Expected an object' : 'Missing'),
 );
 const rowsSchema = v.pipe(v.string(), v.parseJson(), v.array(rowSchema, 'Expected a JSON array of rows'));
 
-export async function readRowsFile(file: string): Promise<LibraryRow[]> {
+export async function readRowsFile(file: string, report: (line: string) => void): Promise<LibraryRow[]> {
   const bytes = await readFile(file).catch((error: Error) => {
     throw new PreviewError(`Cannot read the rows file ${file}: ${error.message}`);
   });
@@ -59,5 +63,10 @@ export async function readRowsFile(file: string): Promise<LibraryRow[]> {
     if (seen.has(place)) throw new PreviewError(`${file}, row ${index + 1}: ${path} is listed twice`);
     seen.add(place);
   });
+  const unknown = [...new Set(result.output.flatMap(Object.keys))].filter(
+    (key) => !Object.hasOwn(rowSchema.entries, key),
+  );
+  if (unknown.length > 0) report(`Ignored unknown fields in ${file}: ${unknown.join(', ')}`);
+  for (const row of result.output) unknown.forEach((key) => delete row[key]);
   return result.output;
 }

@@ -32,7 +32,7 @@ const SHAPES = [
 
 type File = Omit<LibraryRow, 'path' | 'modifiedAt'>;
 
-/** One day out: its pictures share a folder, a place and, mostly, a subject. */
+/** One day out: its pictures share a folder, a place and a subject that recurs. */
 interface Outing {
   folder: string;
   subject: number;
@@ -97,7 +97,7 @@ export function seededRows(count: number, originals?: readonly LibraryRow[]): Li
       const picture = drawnPicture('screen', paths.size % 24, width, height);
       return [`Pictures/Screenshots/Screenshot_${stamp}`, '.png', { width, height, picture }];
     }
-    const scene = nextScene(random.chance(0.3) ? subject : random.whole(0, SUBJECT_COUNT - 1));
+    const scene = nextScene(random.chance(0.2) ? subject : paths.size % SUBJECT_COUNT);
     if (random.chance(0.03)) return [`Download/wallpaper-${paths.size}`, '.jpg', { ...scene, takenAt: null }];
     return [`${folder}/IMG_${stamp}`, '.jpg', { ...scene, ...place }];
   }
