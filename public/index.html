@@ -19,18 +19,12 @@
         overscroll-behavior: none;
         background: light-dark(#fafaf7, #161613);
       }
-      #root {
-        display: flex;
-      }
       /* Pinches, double taps, long presses and edge swipes belong to the app, as on a phone. */
-      * {
-        -webkit-tap-highlight-color: transparent;
-      }
-      :where(#root, #root *) {
-        touch-action: pan-x pan-y;
-      }
       #root {
+        touch-action: pan-x pan-y;
+        -webkit-tap-highlight-color: transparent;
         user-select: none;
+        display: flex;
       }
       img {
         pointer-events: none;

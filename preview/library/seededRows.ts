@@ -97,7 +97,9 @@ export function seededRows(count: number, originals?: readonly LibraryRow[]): Li
       const picture = drawnPicture('screen', paths.size % 24, width, height);
       return [`Pictures/Screenshots/Screenshot_${stamp}`, '.png', { width, height, picture }];
     }
-    const scene = nextScene(random.chance(0.2) ? subject : paths.size % SUBJECT_COUNT);
+    // The first screen shows one of each subject.
+    const recurs = random.chance(0.25) && paths.size >= SUBJECT_COUNT;
+    const scene = nextScene(recurs ? subject : paths.size % SUBJECT_COUNT);
     if (random.chance(0.03)) return [`Download/wallpaper-${paths.size}`, '.jpg', { ...scene, takenAt: null }];
     return [`${folder}/IMG_${stamp}`, '.jpg', { ...scene, ...place }];
   }
