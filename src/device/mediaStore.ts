@@ -1,4 +1,4 @@
-import type { Coordinates, IndexRow, MediaFolder, MediaKind } from '@/models/media';
+import type { Coordinates, IndexRow, MediaFolder, MediaKind, MediaUris } from '@/models/media';
 
 import type { Unsubscribe } from './unsubscribe';
 
@@ -48,6 +48,12 @@ export interface WriteBackRequest {
   isFavorite: boolean;
 }
 
+export interface WrittenItem extends Whereabouts, MediaUris {
+  id: string;
+  /** True only where the flag is known to have been kept. */
+  isFavorite: boolean;
+}
+
 /** Changes to the library. Calls reject with a `DeviceError`. */
 export interface MediaWriter {
   /** Copies the original bytes into the app's own storage and syncs them. Returns the fingerprint of what it read. */
@@ -57,7 +63,7 @@ export interface MediaWriter {
   /** Of a file in the app's own storage. */
   fingerprintStored(storedPath: string): Promise<Fingerprint>;
   /** Creates the item, and its folder if need be. A taken name gets " (1)". Never overwrites. */
-  writeBack(request: WriteBackRequest): Promise<Whereabouts & { id: string }>;
+  writeBack(request: WriteBackRequest): Promise<WrittenItem>;
   /** One system dialog for all. Permanent. One stale id can fail the batch. */
   delete(ids: readonly string[]): Promise<Consent>;
   /** One system dialog for all. Fires no change event. */

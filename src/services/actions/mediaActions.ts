@@ -5,6 +5,7 @@ import { bringBack } from '@/services/shelf/bringBack';
 import type { MoveParts, Setback } from '@/services/shelf/moveParts';
 import type { Shelf } from '@/services/shelf/Shelf';
 import { stow, type StowRequest } from '@/services/shelf/stow';
+import { untilReturn } from '@/services/untilInFront';
 
 import type { ActionResult, ActionRunner } from './actionRunner';
 
@@ -128,7 +129,9 @@ export function mediaActions(
   return {
     share: (items) =>
       runner.run('share', items.length, async () => {
-        await writer.share(items.map(({ uri, mediaType }) => ({ uri, mediaType })));
+        const shared = items.map(({ uri, mediaType }) => ({ uri, mediaType }));
+        // A receiving app need never answer, which must not hold up the next action.
+        await Promise.race([untilReturn(device.lifecycle), writer.share(shared)]);
         return { outcome: outcomeOf('share', items.length, items.length) };
       }),
     toggleFavourite: (items) =>

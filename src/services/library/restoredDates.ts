@@ -7,8 +7,8 @@ import type { FormerTimes } from './libraryLoader';
 
 export interface RestoredDates {
   formerTimes: FormerTimes;
-  /** False where they could not be stored. They then count until the app closes, and go with the next call. */
-  remember(times: readonly FormerTime[]): Promise<boolean>;
+  /** Never rejects. Times that cannot be stored count until the app closes, and go with the next call. */
+  remember(times: readonly FormerTime[]): Promise<void>;
 }
 
 const isInFolder = (time: FormerTime, row: Pick<IndexRow, 'folder'>): boolean =>
@@ -80,15 +80,13 @@ export function restoredDates(media: MediaStore, repository: FormerTimeRepositor
     async remember(times) {
       unsaved.push(...times);
       times.forEach(learn);
-      if (unsaved.length === 0) return true;
+      if (unsaved.length === 0) return;
       try {
         await load();
         await repository.append(unsaved, () => [...byName.values()].flat());
         unsaved = [];
-        return true;
       } catch (error) {
         console.warn(error);
-        return false;
       }
     },
   };

@@ -1,7 +1,7 @@
 import type { FormerTime } from '@/database/formerTimeRepository';
 import { faultOf } from '@/device/deviceError';
-import type { Whereabouts } from '@/device/mediaStore';
-import { folderAt, PRIMARY_VOLUME, type MediaFolder, type MediaItem, type MediaUris } from '@/models/media';
+import type { WrittenItem } from '@/device/mediaStore';
+import { folderAt, PRIMARY_VOLUME, type MediaFolder, type MediaItem } from '@/models/media';
 import { fallbackFolders, itemOfEntry, type ShelfEntry } from '@/models/shelfEntry';
 import { untilInFront } from '@/services/untilInFront';
 
@@ -33,10 +33,8 @@ function foldersToTry({ originalVolume, originalRelativePath, mediaType }: Shelf
   return [...new Set([own, folderAt(originalVolume, fallback), folderAt(PRIMARY_VOLUME, fallback)])];
 }
 
-type Written = Whereabouts & Partial<MediaUris> & { id: string; isFavorite?: boolean };
-
-function returnedAt(written: Written, former: ShelfEntry, isRerouted: boolean): Returned {
-  const { id, uri = id, thumbnailUri = id, folder, filename, sizeBytes } = written;
+function returnedAt(written: WrittenItem, former: ShelfEntry, isRerouted: boolean): Returned {
+  const { id, uri, thumbnailUri, folder, filename, sizeBytes } = written;
   const modifiedAt = former.originalModifiedAt;
   return {
     item: { ...itemOfEntry(former, id, { uri, thumbnailUri }), folder, filename },

@@ -56,7 +56,9 @@ export async function scanShelf(
 
   async function entryFromFolder(id: string, pieces: Set<Piece>, cached?: ShelfEntry): Promise<ShelfEntry> {
     const piece = pieces.has('record') ? 'record' : pieces.has('pending') ? 'pending' : null;
-    const reading = piece && (await folder.read(id, piece).catch(() => null));
+    // One failed read must not make a stray of a file whose name and folder are on record.
+    const reading =
+      piece && (await folder.read(id, piece).catch(() => folder.read(id, piece).catch(() => null)));
     if (reading?.state === 'valid') {
       (piece === 'record' ? unknown : scan.unsettled).push(reading.value);
       return reading.value;
