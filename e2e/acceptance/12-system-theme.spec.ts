@@ -5,7 +5,7 @@ test('Check 12: the app turns dark with the system, without a restart', async ({
   await page.emulateMedia({ colorScheme: 'light' });
   await openApp({ rows: numberedRows(100) });
   const title = page.getByRole('heading', { name: 'Timeline' });
-  const ground = pinnedHeader(page).locator('..');
+  const ground = pinnedHeader(page);
   await expect(title).toHaveCSS('color', 'rgb(43, 43, 40)');
   await expect(ground).toHaveCSS('background-color', 'rgb(250, 250, 247)');
   const before = await scrollGrid(page, 2000);

@@ -85,6 +85,10 @@ export function planGrid(items: readonly MediaItem[], starts: SectionStarts, sha
   return { ...shape, items, starts, cells, headerIndices, itemsPerCell, columnWidth, gap, radius, measure };
 }
 
+/** Differs between two plans whose tiles all need drawing again. */
+export const shapeKey = ({ grouping, layout, columns, width }: GridShape): string =>
+  `${grouping} ${layout} ${columns} ${width}`;
+
 export function cellHeight(plan: GridPlan, cell: Cell): number {
   const into = { size: 0 };
   plan.measure(into, cell);

@@ -11,12 +11,14 @@ export interface GridState {
   selected: Runs;
   /** While the list races, only these tiles show a picture. Null otherwise. */
   pictured: Run | null;
+  /** The shape for which the list draws beyond the screen. After a jump or a change of shape, the screen comes first. */
+  drawsAheadFor: string | null;
 }
 
 export type GridStore = StoreApi<GridState>;
 
 export const newGridStore = (): GridStore =>
-  createStore<GridState>(() => ({ items: [], selected: [], pictured: null }));
+  createStore<GridState>(() => ({ items: [], selected: [], pictured: null, drawsAheadFor: null }));
 
 export const isSelecting = ({ selected }: GridState): boolean => selected.length > 0;
 

@@ -24,6 +24,8 @@ interface DateHeaderProps {
   testID?: string | undefined;
   /** Makes the header the button that opens the list of dates. */
   onPress?: () => void;
+  /** Takes its buttons out of the keyboard's reach. */
+  isOutOfSight?: boolean;
 }
 
 /** A section's date and count and, in selection mode, the check that selects it. */
@@ -32,6 +34,7 @@ export const DateHeader = memo(function DateHeader({
   section,
   testID,
   onPress,
+  isOutOfSight,
 }: DateHeaderProps): ReactNode {
   const styles = useSheet();
   const { store } = use(GridContext);
@@ -41,6 +44,7 @@ export const DateHeader = memo(function DateHeader({
     isSelecting(state) ? runsCover(state.selected, start, end) : null,
   );
   const title = periodTitle(listedAt(plan.items[start]!), plan.grouping);
+  const tabIndex = isOutOfSight ? -1 : 0;
   const count = countLabel(end - start);
 
   const date = (
@@ -59,6 +63,7 @@ export const DateHeader = memo(function DateHeader({
       {onPress ? (
         <Tappable
           label={`${title}, ${count}. ${timelineWording.jumpToDate}`}
+          tabIndex={tabIndex}
           style={styles.words}
           onPress={onPress}
         >
@@ -79,6 +84,7 @@ export const DateHeader = memo(function DateHeader({
           role="checkbox"
           label={`Select ${title}`}
           aria-checked={isChecked}
+          tabIndex={tabIndex}
           style={styles.check}
           onPress={() => toggleRun(store, [start, end])}
         >

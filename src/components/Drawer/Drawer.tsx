@@ -24,7 +24,9 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
 export function Drawer({ label, height, onClosed, children }: DrawerProps): ReactNode {
   const styles = useSheet();
   const sheet = useRef<BottomSheet>(null);
-  useBackPress(true, () => sheet.current?.close());
+  const isOpen = useRef(false);
+  // The sheet ignores a request to close until it has opened.
+  useBackPress(true, () => (isOpen.current ? sheet.current?.forceClose() : onClosed()));
 
   return (
     <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
@@ -40,6 +42,7 @@ export function Drawer({ label, height, onClosed, children }: DrawerProps): Reac
         backgroundComponent={Ground}
         handleComponent={Grip}
         style={styles.sheet}
+        onChange={(index) => (isOpen.current = index >= 0)}
         onClose={onClosed}
       >
         {children}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
 
 import { DateHeader } from '@/components/DateHeader/DateHeader';
 import { Tile } from '@/components/Tile/Tile';
@@ -11,13 +12,15 @@ import {
   GRID_PADDING,
   itemsOfCell,
   sectionOfHeader,
+  shapeKey,
   type Cell,
   type GridPlan,
 } from '@/models/gridPlan';
 
 import { DriverContext, GridScroller } from './GridScroller';
 
-const DRAW_DISTANCE = 250;
+const DRAW_DISTANCE = 500;
+const SPARE_CELLS = 10;
 const placeKeptByDriver = { disabled: true };
 
 /** Sizes are exact, so unlike FlashList's own holder this one has no layout listener. */
@@ -46,6 +49,9 @@ function keyOfCell({ items, starts }: GridPlan, cell: Cell): string {
 /** A plan on FlashList: a cell is a header or a whole row or, in masonry, a header or one tile. */
 export function CellList({ plan, driver }: { plan: GridPlan; driver: GridDriver }): ReactNode {
   useLayoutEffect(() => driver.settle(plan), [driver, plan]);
+  const shape = shapeKey(plan);
+  useLayoutEffect(() => driver.pace.screenFirst(), [driver, shape]);
+  const drawsAhead = useStore(driver.store, ({ drawsAheadFor }) => drawsAheadFor === shape);
   const attach = useCallback((list: FlashListRef<Cell> | null) => driver.attach(list), [driver]);
   const isMasonry = plan.layout === 'masonry';
 
@@ -62,7 +68,8 @@ export function CellList({ plan, driver }: { plan: GridPlan; driver: GridDriver 
         renderItem={({ item }) => <>{drawCell(plan, item)}</>}
         keyExtractor={(cell) => keyOfCell(plan, cell)}
         getItemType={kindOfCell}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
+        maxItemsInRecyclePool={SPARE_CELLS}
         maintainVisibleContentPosition={placeKeptByDriver}
         CellRendererComponent={CellHolder}
         renderScrollComponent={GridScroller}

@@ -34,8 +34,13 @@ function Slot({ driver, plan, section, top, bottom, isCurrent, onPress }: SlotPr
   }, [driver, top, bottom, height, styles]);
 
   return (
-    <Animated.View aria-hidden={!isCurrent} pointerEvents={isCurrent ? 'auto' : 'none'} style={style}>
-      <DateHeader plan={plan} section={section} {...(isCurrent && { testID: 'pinned-header', onPress })} />
+    <Animated.View
+      testID={isCurrent ? 'pinned-header' : undefined}
+      aria-hidden={!isCurrent}
+      pointerEvents={isCurrent ? 'auto' : 'none'}
+      style={style}
+    >
+      <DateHeader plan={plan} section={section} onPress={onPress} isOutOfSight={!isCurrent} />
     </Animated.View>
   );
 }

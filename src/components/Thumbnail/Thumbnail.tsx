@@ -7,8 +7,7 @@ import { themedStyles } from '@/hooks/theme/themedStyles';
 import type { MediaItem } from '@/models/media';
 
 interface ThumbnailProps {
-  /** Null draws nothing but keeps the image view, ready for the next item. */
-  item: MediaItem | null;
+  item: MediaItem;
   style: StyleProp<ImageStyle>;
 }
 
@@ -16,10 +15,10 @@ interface ThumbnailProps {
 export function Thumbnail({ item, style }: ThumbnailProps): ReactNode {
   const styles = useSheet();
   // Held by version, not as a flag, because a recycled tile keeps its state.
-  const version = item && `${item.thumbnailUri} ${item.modifiedAt}`;
+  const version = `${item.thumbnailUri} ${item.modifiedAt}`;
   const [broken, setBroken] = useState<string | null>(null);
 
-  if (item && broken === version) {
+  if (broken === version) {
     return (
       <View testID="broken-image" style={[style, styles.broken]}>
         <Glyph name="image-outline" size={28} tone="quiet" />
@@ -29,9 +28,9 @@ export function Thumbnail({ item, style }: ThumbnailProps): ReactNode {
   }
   return (
     <Image
-      source={item?.thumbnailUri ?? null}
+      source={item.thumbnailUri}
       recyclingKey={version}
-      cachePolicy={item?.stored ? 'none' : 'memory-disk'}
+      cachePolicy={item.stored ? 'none' : 'memory-disk'}
       contentFit="cover"
       autoplay={false}
       accessibilityLabel=""

@@ -41,12 +41,14 @@ export const Tile = memo(function Tile({ item, index, width, height, gap, radius
   const { store, press } = use(GridContext);
   const flags = useSyncExternalStore(store.subscribe, () => flagsOf(store.getState(), index));
   const isSelected = (flags & SELECTED) !== 0;
-  const isBare = (flags & BARE) !== 0;
   const box = [styles.tile, { width, height, marginHorizontal: gap / 2, borderRadius: radius }];
+
+  const testID = `tile:${pathOf(item)}`;
+  if (flags & BARE) return <View testID={testID} style={box} />;
 
   return (
     <Pressable
-      testID={`tile:${pathOf(item)}`}
+      testID={testID}
       role="button"
       aria-label={isSelected ? `${spokenItem(item)}, selected` : spokenItem(item)}
       accessibilityActions={selectAction}
@@ -57,8 +59,8 @@ export const Tile = memo(function Tile({ item, index, width, height, gap, radius
       onPress={() => press(index)}
       style={({ pressed }) => (pressed ? [box, styles.pressed] : box)}
     >
-      <Thumbnail item={isBare ? null : item} style={styles.picture} />
-      {!isBare && hasBadges(item) && <TileBadges item={item} />}
+      <Thumbnail item={item} style={styles.picture} />
+      {hasBadges(item) && <TileBadges item={item} />}
       {isSelected && (
         <View style={[styles.outline, { borderRadius: radius }]}>
           <CheckMark checked />

@@ -24,7 +24,8 @@ interface ViewerBarsProps {
 }
 
 export function ViewerBars({
-  paging: { items, index }, pull,
+  paging: { items, index },
+  pull,
   onHold,
   onClose,
   children,

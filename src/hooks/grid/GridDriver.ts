@@ -15,7 +15,7 @@ import type { Cell, GridPlan } from '@/models/gridPlan';
 import { offsetOfPlace, placeAt, type Place } from '@/models/place';
 import { newGridStore } from '@/stores/gridStore';
 
-import { PictureHold } from './PictureHold';
+import { DrawPace } from './DrawPace';
 
 export interface SectionSpan {
   section: number;
@@ -40,7 +40,7 @@ export class GridDriver {
   /** Driven by the scroll view itself, off the JS thread. */
   readonly scrollY = new Animated.Value(0);
   readonly store = newGridStore();
-  readonly pictures = new PictureHold(this.store);
+  readonly pace = new DrawPace(this, this.store);
   readonly view = createStore<GridView>(() => ({ geometry: null, section: 0, nearby: [] }));
   private readonly scrollListeners = new Set<(offset: number) => void>();
   private list: FlashListRef<Cell> | null = null;
@@ -105,6 +105,8 @@ export class GridDriver {
     if (!geometry) return;
     const target = clampOffset(geometry, offset);
     this.landing = null;
+    const isFar = Math.abs(target - this.offset) > geometry.viewportHeight;
+    if (isFar) this.pace.screenFirst();
     void this.list?.scrollToIndex({ index: 0, viewOffset: target, animated: false });
     this.scrollY.setValue(target);
     this.publish(target);
@@ -119,7 +121,7 @@ export class GridDriver {
       if (isOldContent && Math.abs(contentOffset.y - landing.offset) > PIXEL_SLACK) return false;
       this.landing = null;
     }
-    this.pictures.onScroll(geometry, this.offset, contentOffset.y);
+    this.pace.onScroll(Math.abs(contentOffset.y - this.offset), geometry.viewportHeight);
     this.publish(contentOffset.y);
     this.scrollListeners.forEach((listener) => listener(contentOffset.y));
     return true;

@@ -24,7 +24,7 @@ export class Scrubbing {
 
   readonly release = (): void => {
     this.jump();
-    this.driver.pictures.release();
+    this.driver.pace.release();
   };
 
   /** To the start of the next older (1) or newer (-1) month. */
@@ -44,7 +44,7 @@ export class Scrubbing {
     const months = this.monthsOf(geometry.plan.items);
     const target = scrubOffset(geometry, months, wanted);
     if (monthAt(geometry, months, target) !== monthAt(geometry, months, offset)) this.onNewMonth();
-    this.driver.pictures.hold(geometry, offset);
+    this.driver.pace.hold();
     this.driver.jumpTo(target);
   }
 }

@@ -48,18 +48,21 @@ export function useScrubber(driver: GridDriver, trackLength: number): ScrubberSt
 
   const gesture = useMemo(() => {
     const { moveTo, release } = scrubbing;
+    const follow = ({ absoluteY }: { absoluteY: number }): void => {
+      'worklet';
+      const next = Math.max(0, Math.min(1, grab.get().share + (absoluteY - grab.get().y) / trackLength));
+      if (next === share.get()) return;
+      share.set(next);
+      scheduleOnRN(moveTo, next);
+    };
     return Gesture.Pan()
       .minDistance(0)
       .onBegin(({ absoluteY }) => {
         grab.set({ share: share.get(), y: absoluteY });
         scheduleOnRN(setHeld, true);
       })
-      .onUpdate(({ absoluteY }) => {
-        const next = Math.max(0, Math.min(1, grab.get().share + (absoluteY - grab.get().y) / trackLength));
-        if (next === share.get()) return;
-        share.set(next);
-        scheduleOnRN(moveTo, next);
-      })
+      .onStart(follow)
+      .onUpdate(follow)
       .onFinalize(() => {
         scheduleOnRN(release);
         scheduleOnRN(setHeld, false);
