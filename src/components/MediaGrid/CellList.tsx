@@ -19,8 +19,8 @@ import {
 
 import { DriverContext, GridScroller } from './GridScroller';
 
-const DRAW_DISTANCE = 500;
-const SPARE_CELLS = 10;
+const DRAW_DISTANCE = 350;
+const SPARE_ROWS = 8;
 const placeKeptByDriver = { disabled: true };
 
 /** Sizes are exact, so unlike FlashList's own holder this one has no layout listener. */
@@ -69,7 +69,7 @@ export function CellList({ plan, driver }: { plan: GridPlan; driver: GridDriver 
         keyExtractor={(cell) => keyOfCell(plan, cell)}
         getItemType={kindOfCell}
         drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
-        maxItemsInRecyclePool={SPARE_CELLS}
+        maxItemsInRecyclePool={(SPARE_ROWS * plan.columns) / plan.itemsPerCell}
         maintainVisibleContentPosition={placeKeptByDriver}
         CellRendererComponent={CellHolder}
         renderScrollComponent={GridScroller}
