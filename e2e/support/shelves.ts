@@ -70,12 +70,12 @@ export async function openShelf(page: Page, name: 'Recycle bin' | 'Vault') {
   await button(page, name).tap();
 }
 
-/** Keeps the five seconds of Undo from running out on a slow machine. Call it before the app opens. */
-export async function holdUndoOpen(page: Page) {
-  await page.addInitScript(() => {
-    const start = window.setTimeout;
-    const held = (run: TimerHandler, ms?: number, ...rest: unknown[]) =>
-      start(run, ms === 5000 ? 600_000 : ms, ...rest);
-    Object.assign(window, { setTimeout: held });
-  });
+/** Runs in the page. Keeps the five seconds of Undo from running out on a slow machine. */
+export function lengthenUndo() {
+  const start = window.setTimeout;
+  const held = (run: TimerHandler, ms?: number, ...rest: unknown[]) =>
+    start(run, ms === 5000 ? 600_000 : ms, ...rest);
+  Object.assign(window, { setTimeout: held });
 }
+
+export const holdUndoOpen = async (page: Page) => void (await page.addInitScript(lengthenUndo));

@@ -36,7 +36,9 @@ export function EraseDialog(): ReactNode {
           </Label>
           <View style={styles.buttons}>
             <TextButton label={wording.cancel} onPress={cancel} />
-            <TextButton look="danger" label={asked.action} onPress={() => answerConfirmation(true)} />
+            <View style={styles.wraps}>
+              <TextButton look="danger" label={asked.action} onPress={() => answerConfirmation(true)} />
+            </View>
           </View>
         </ScrollView>
       </View>
@@ -61,5 +63,6 @@ const useSheet = themedStyles(({ colors }) => ({
     backgroundColor: colors.raised,
   },
   content: { gap: 12, padding: space.lg, paddingBottom: space.md },
+  wraps: { maxWidth: '100%' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', marginRight: -space.md },
 }));
