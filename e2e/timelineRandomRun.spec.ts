@@ -75,7 +75,7 @@ function flawsOf({ tiles, headers, pinned, height, offset, contentHeight, mounte
     flaws.push('the pinned header is astray');
   for (const { y, label, path, hasPicture } of tiles) {
     const { title } = headers.findLast((header) => header.y > 1 && header.y < y) ?? pinned;
-    if (!label.includes(title.replace(/^(\w{3})\w* (\d{4})$/, '$1 $2')))
+    if (!label?.includes(title.replace(/^(\w{3})\w* (\d{4})$/, '$1 $2')))
       flaws.push(`${label} is under ${title}`);
     if (!hasPicture) flaws.push(`${path} has no picture`);
   }

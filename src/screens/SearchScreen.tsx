@@ -26,7 +26,7 @@ function NoResults(): ReactNode {
 
 export function SearchScreen(): ReactNode {
   const isWide = useWindowDimensions().width >= WIDTH_FOR_ONE_ROW;
-  const dates = useSearchQuery((query) => query.dates);
+  const query = useSearchQuery();
   const [isPickingDates, setPickingDates] = useState(false);
   const pickDates = (): void => {
     Keyboard.dismiss();
@@ -37,6 +37,7 @@ export function SearchScreen(): ReactNode {
     <>
       <Gallery
         source={{ kind: 'search' }}
+        topic={query}
         titleBar={<TabTitleBar title="Search" />}
         toolbar={
           <View style={isWide && styles.oneRow}>
@@ -52,7 +53,7 @@ export function SearchScreen(): ReactNode {
       />
       {isPickingDates && (
         <DateRangeSheet
-          dates={dates}
+          dates={query.dates}
           onChange={(chosen) => changeQuery({ dates: chosen })}
           onClosed={() => setPickingDates(false)}
         />

@@ -6,7 +6,6 @@ const labelOfDay = memoize((midnight: number) => format(midnight, 'EEE d MMM yyy
 
 export const dayLabel = (time: number): string => labelOfDay(new Date(time).setHours(0, 0, 0, 0));
 export const monthLabel = (time: number): string => format(time, 'MMMM yyyy');
-export const shortMonthLabel = (time: number): string => format(time, 'MMM');
 export const shortDateLabel = (time: number): string => format(time, 'd MMM yyyy');
 export const momentLabel = (time: number): string =>
   `${dayLabel(time)}, ${new Date(time).toTimeString().slice(0, 5)}`;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -23,6 +23,8 @@ interface GalleryProps {
   titleBar: ReactNode;
   toolbar?: ReactNode;
   empty: ReactNode;
+  /** When this changes the list is another one, such as a new search's results, and starts at the top. */
+  topic?: unknown;
 }
 
 function SelectionActions({ source, store }: { source: ListSource; store: GridStore }): ReactNode {
@@ -38,11 +40,15 @@ function SelectionActions({ source, store }: { source: ListSource; store: GridSt
 }
 
 /** A whole page around the grid, for any list: timeline, album, search results, Favourites, bin or vault. */
-export function Gallery({ source, titleBar, toolbar, empty }: GalleryProps): ReactNode {
+export function Gallery({ source, titleBar, toolbar, empty, topic }: GalleryProps): ReactNode {
   const { plan, driver, handles, inSelection, isFocused } = useGridSession(source);
   const [jumpFrom, setJumpFrom] = useState<number | null>(null);
   const isLibrary = source.kind !== 'bin' && source.kind !== 'vault';
   useTabBarPlace(isFocused && (inSelection || jumpFrom !== null));
+
+  useLayoutEffect(() => {
+    if (driver.offset > 0) driver.jumpTo(0);
+  }, [driver, topic]);
 
   const openDates = (): void => {
     const { geometry, section } = driver.view.getState();

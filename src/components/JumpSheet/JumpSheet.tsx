@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Drawer } from '@/components/Drawer/Drawer';
@@ -10,10 +10,12 @@ import { corner, space } from '@/constants/theme';
 import { timelineWording } from '@/constants/wording/timeline';
 import { themedStyles } from '@/hooks/theme/themedStyles';
 import { calendarOf, type CalendarYear } from '@/models/calendar';
-import { NO_DATE } from '@/models/itemDate';
 import { periodTitle, yearTitle } from '@/models/itemLabels';
 import type { MediaItem } from '@/models/media';
-import { countLabel, numberLabel, shortMonthLabel } from '@/utils/format';
+import { useAppTheme } from '@/providers/themeContext';
+import { countLabel } from '@/utils/format';
+
+const MONTH_WIDTH = 135;
 
 interface JumpSheetProps {
   items: readonly MediaItem[];
@@ -29,6 +31,8 @@ function Year({
   onPick,
 }: { year: CalendarYear } & Omit<JumpSheetProps, 'items' | 'onClosed'>): ReactNode {
   const styles = useSheet();
+  const fitting = useWindowDimensions().width / (MONTH_WIDTH * useAppTheme().fontScale);
+  const perRow = Math.max(1, Math.min(4, Math.floor(fitting)));
   return (
     <View style={styles.year}>
       <View style={styles.yearTitle}>
@@ -43,17 +47,17 @@ function Year({
         {year.months.map(({ time, firstIndex, count }) => {
           const isCurrent = currentIndex >= firstIndex && currentIndex < firstIndex + count;
           return (
-            <View key={firstIndex} style={styles.slot}>
+            <View key={firstIndex} style={[styles.slot, { width: `${100 / perRow}%` }]}>
               <Tappable
                 label={`${periodTitle(time, 'month')}, ${countLabel(count)}`}
                 style={[styles.month, isCurrent && styles.current]}
                 onPress={() => onPick(firstIndex)}
               >
-                <Label variant="label" tone={isCurrent ? 'accent' : 'plain'}>
-                  {time === NO_DATE ? 'All' : shortMonthLabel(time)}
+                <Label variant="label" tone={isCurrent ? 'accent' : 'plain'} style={styles.name}>
+                  {periodTitle(time, 'month')}
                 </Label>
                 <Label variant="caption" tone="quiet">
-                  {numberLabel(count)}
+                  {countLabel(count)}
                 </Label>
               </Tappable>
             </View>
@@ -84,13 +88,14 @@ export function JumpSheet({ items, onClosed, ...picking }: JumpSheetProps): Reac
   );
 }
 
-const useSheet = themedStyles(({ colors, fontScale }) => ({
+const useSheet = themedStyles(({ colors }) => ({
   title: { paddingHorizontal: space.md, paddingBottom: space.sm },
   year: { paddingHorizontal: space.md - 3, paddingVertical: space.sm },
   yearTitle: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', padding: 3 },
   months: { flexDirection: 'row', flexWrap: 'wrap' },
-  slot: { width: fontScale > 1.3 ? '33.33%' : '25%', padding: 3 },
+  slot: { padding: 3 },
   month: {
+    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: 6,
     borderRadius: corner.md,
@@ -98,5 +103,6 @@ const useSheet = themedStyles(({ colors, fontScale }) => ({
     borderColor: 'transparent',
     backgroundColor: colors.well,
   },
+  name: { textAlign: 'center' },
   current: { borderColor: colors.accent, backgroundColor: colors.accentWash },
 }));
