@@ -57,12 +57,12 @@ export interface YearMark {
   y: number;
 }
 
-/** Where each year begins on the scrubber's track. A year closer than `spacing` to the one before is left out. */
+/** Where each year begins on the scrubber's track. A year shorter than `spacing` gives way to the longer one below it. */
 export function yearMarks(geometry: GridGeometry, trackLength: number, spacing: number): YearMark[] {
   const marks: YearMark[] = [];
-  for (const { time, firstIndex } of calendarOf(geometry.plan.items)) {
+  for (const { time, firstIndex } of calendarOf(geometry.plan.items).reverse()) {
     const y = Math.min(1, sectionTopOfItem(geometry, firstIndex) / maxOffset(geometry)) * trackLength;
-    if (y - (marks[marks.length - 1]?.y ?? -Infinity) >= spacing) marks.push({ time, y });
+    if ((marks[0]?.y ?? Infinity) - y >= spacing) marks.unshift({ time, y });
   }
   return marks;
 }
