@@ -8,7 +8,7 @@ import { space } from '@/constants/theme';
 /** Takes the place of a file that cannot be decoded. */
 export function PageFault({ glyph, text }: { glyph: GlyphName; text: string }): ReactNode {
   return (
-    <View role="alert" aria-live="polite" style={styles.fault}>
+    <View accessible role="alert" aria-live="polite" style={styles.fault}>
       <Glyph name={glyph} size={64} tone="overPhoto" />
       <Label variant="heading" tone="overPhoto" style={styles.text}>
         {text}

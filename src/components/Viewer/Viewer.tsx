@@ -39,7 +39,8 @@ export function Viewer({ paging, actions, onAction, onClose }: ViewerProps): Rea
       style={styles.fill}
     >
       <StatusBar style="light" />
-      <View aria-hidden={showsDetails} style={styles.fill}>
+      {/* Android would otherwise make this view only while it is hidden, and move the playing video in and out of it. */}
+      <View aria-hidden={showsDetails} collapsable={false} style={styles.fill}>
         <Stage paging={paging} motion={motion} playback={playback} onTap={bars.toggle} onClose={onClose} />
         {bars.areShown && (
           <ViewerBars paging={paging} pull={motion.pull} onHold={bars.setHeld} onClose={onClose}>
