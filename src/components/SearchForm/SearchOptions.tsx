@@ -15,7 +15,7 @@ const wording = browsingWording.search;
 
 function MediaTypePicker(): ReactNode {
   const styles = useSheet();
-  const { colors } = useAppTheme();
+  const { colors, scheme } = useAppTheme();
   const mediaType = useSearchQuery((query) => query.mediaType);
   const isOn = mediaType !== 'all';
   const color = isOn ? colors.accentText : colors.textSecondary;
@@ -23,6 +23,8 @@ function MediaTypePicker(): ReactNode {
     <View style={styles.pickerBox}>
       <View style={[styles.pill, isOn && styles.pillOn]} />
       <Picker
+        // Android's spinner takes its menu's background from the theme only when it is made.
+        key={scheme}
         accessibilityLabel={wording.mediaType}
         mode="dropdown"
         selectedValue={mediaType}
