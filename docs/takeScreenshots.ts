@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { chromium, type Page } from '@playwright/test';
 import { Command } from 'commander';
-import sharp from 'sharp';
+import sharp, { type OverlayOptions } from 'sharp';
 
 import { PHONE_SCREEN } from '../e2e/support/phoneScreen';
 import { Touch } from '../e2e/support/Touch';
@@ -49,7 +49,7 @@ async function main(): Promise<void> {
     const page = await browser.newPage({ ...PHONE_SCREEN, colorScheme });
     const touch = new Touch(await page.context().newCDPSession(page));
     await page.goto(preview.url);
-    const shots: sharp.OverlayOptions[] = [];
+    const shots: OverlayOptions[] = [];
     for (const step of steps) {
       await step(page, touch);
       await page.waitForTimeout(SETTLE_MS);

@@ -6,7 +6,7 @@ import type { MediaItem } from './media';
 import type { Grouping } from './settings';
 
 export const periodTitle = (time: number, grouping: Grouping): string =>
-  time === NO_DATE ? timelineWording.noDate : grouping === 'day' ? dayLabel(time) : monthLabel(time);
+  time <= NO_DATE ? timelineWording.noDate : grouping === 'day' ? dayLabel(time) : monthLabel(time);
 
 export const yearTitle = (time: number): string =>
   time === NO_DATE ? timelineWording.noDate : String(new Date(time).getFullYear());

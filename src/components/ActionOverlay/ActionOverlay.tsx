@@ -37,6 +37,7 @@ export function ActionOverlay({ isOverViewer, children }: ActionOverlayProps): R
     >
       {children}
       <View
+        collapsable={false}
         role="status"
         aria-live="polite"
         pointerEvents="box-none"

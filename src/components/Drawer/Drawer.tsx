@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { corner } from '@/constants/theme';
 import { useBackPress } from '@/hooks/shell/useBackPress';
 import { themedStyles } from '@/hooks/theme/themedStyles';
+
+const MAX_WIDTH = 640;
 
 interface DrawerProps {
   label: string;
@@ -22,7 +24,8 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
 
 /** A bottom sheet over its parent. Mount it to open it, and unmount it in `onClosed`. */
 export function Drawer({ label, height, onClosed, children }: DrawerProps): ReactNode {
-  const styles = useSheet();
+  const { top, left, right } = useSafeAreaInsets();
+  const marginHorizontal = Math.max(left, right, (useWindowDimensions().width - MAX_WIDTH) / 2);
   const sheet = useRef<BottomSheet>(null);
   const isOpen = useRef(false);
   // The sheet ignores a request to close until it has opened.
@@ -35,13 +38,13 @@ export function Drawer({ label, height, onClosed, children }: DrawerProps): Reac
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        topInset={useSafeAreaInsets().top}
+        topInset={top}
         enablePanDownToClose
         {...(height && { snapPoints: [height], enableDynamicSizing: false })}
         backdropComponent={Backdrop}
         backgroundComponent={Ground}
         handleComponent={Grip}
-        style={styles.sheet}
+        style={{ marginHorizontal }}
         onChange={(index) => (isOpen.current = index >= 0)}
         onClose={onClosed}
       >
@@ -56,7 +59,6 @@ const Ground = (): ReactNode => <View style={[StyleSheet.absoluteFill, useSheet(
 const Grip = (): ReactNode => <View style={useSheet().grip} />;
 
 const useSheet = themedStyles(({ colors }) => ({
-  sheet: { maxWidth: 640, marginHorizontal: 'auto' },
   ground: { backgroundColor: colors.raised, borderTopLeftRadius: corner.lg, borderTopRightRadius: corner.lg },
   grip: {
     alignSelf: 'center',

@@ -32,6 +32,12 @@ interface LabelProps extends TextProps {
 /** All of the app's text. */
 export function Label({ variant = 'body', tone = 'plain', style, ...text }: LabelProps): ReactNode {
   return (
-    <Text allowFontScaling={false} style={[useVariants()[variant], useTones()[tone], style]} {...text} />
+    <Text
+      allowFontScaling={false}
+      // Android's Text does not map `aria-live` itself.
+      {...(text['aria-live'] === 'polite' && { accessibilityLiveRegion: 'polite' })}
+      style={[useVariants()[variant], useTones()[tone], style]}
+      {...text}
+    />
   );
 }

@@ -52,9 +52,12 @@ function Slot({ driver, plan, section, top, bottom, isCurrent, onPress }: SlotPr
 export function PinnedHeader({ driver, onPress }: PinnedHeaderProps): ReactNode {
   const styles = useSheet();
   const { geometry, section, nearby } = useStore(driver.view);
+  const anchor = useMemo(() => ({ transform: [{ translateY: driver.scrollY }] }), [driver]);
   if (!geometry) return null;
   return (
     <View pointerEvents="box-none" style={[styles.window, { height: geometry.plan.headerHeight }]}>
+      {/* Android drops an animated value when its last user unmounts, and the scroll would not feed the next one. */}
+      <Animated.View style={anchor} />
       {nearby.map((span) => (
         <Slot
           key={span.section % 3}

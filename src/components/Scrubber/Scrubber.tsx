@@ -1,3 +1,5 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -13,7 +15,7 @@ import type { GridDriver } from '@/hooks/grid/GridDriver';
 import { useScrubber } from '@/hooks/grid/useScrubber';
 import { themedStyles } from '@/hooks/theme/themedStyles';
 import { yearMarks } from '@/models/calendar';
-import { contentHeight, sectionCount, type GridGeometry } from '@/models/gridGeometry';
+import { contentHeight, type GridGeometry } from '@/models/gridGeometry';
 import { periodTitle, yearTitle } from '@/models/itemLabels';
 import { listedAt } from '@/models/media';
 import { useAppTheme } from '@/providers/themeContext';
@@ -32,21 +34,16 @@ function YearMarks({ geometry, trackLength }: { geometry: GridGeometry; trackLen
   ));
 }
 
-function Track({
-  driver,
-  geometry,
-  section,
-}: {
-  driver: GridDriver;
-  geometry: GridGeometry;
-  section: number;
-}): ReactNode {
+function Track({ driver, geometry }: { driver: GridDriver; geometry: GridGeometry }): ReactNode {
   const styles = useSheet();
   const { plan, viewportHeight } = geometry;
   const trackLength = Math.max(1, viewportHeight - plan.headerHeight - plan.endHeight - HANDLE_HEIGHT);
   const { gesture, share, isShown, isHeld, stepMonth } = useScrubber(driver, trackLength);
   const travel = useAnimatedStyle(() => ({ transform: [{ translateY: share.get() * trackLength }] }));
-  const month = periodTitle(listedAt(plan.items[plan.starts[section]!]!), 'month');
+  const newest = listedAt(plan.items[0]!);
+  // Watches the month, not the section, so that passing a day draws nothing here.
+  const monthStart = useStore(driver.view, ({ time }) => startOfMonth(time).getTime());
+  const month = periodTitle(monthStart, 'month');
 
   return (
     <View
@@ -69,8 +66,8 @@ function Track({
           aria-label={timelineWording.scrubber}
           aria-valuetext={month}
           aria-valuemin={0}
-          aria-valuemax={sectionCount(plan)}
-          aria-valuenow={section}
+          aria-valuemax={differenceInCalendarMonths(newest, listedAt(plan.items[plan.items.length - 1]!))}
+          aria-valuenow={differenceInCalendarMonths(newest, monthStart)}
           accessibilityActions={adjustActions}
           onAccessibilityAction={({ nativeEvent }) =>
             stepMonth(nativeEvent.actionName === 'increment' ? 1 : -1)
@@ -95,13 +92,13 @@ function Track({
 
 /** The handle at the edge of a long list, which drags to any date. */
 export function Scrubber({ driver }: { driver: GridDriver }): ReactNode {
-  const { geometry, section } = useStore(driver.view);
+  const geometry = useStore(driver.view, (view) => view.geometry);
   if (
     !geometry?.plan.items.length ||
     contentHeight(geometry) < geometry.viewportHeight * SCREENS_IN_A_LONG_LIST
   )
     return null;
-  return <Track driver={driver} geometry={geometry} section={section} />;
+  return <Track driver={driver} geometry={geometry} />;
 }
 
 const useSheet = themedStyles(({ colors }) => ({

@@ -12,6 +12,7 @@ import {
   type GridGeometry,
 } from '@/models/gridGeometry';
 import type { Cell, GridPlan } from '@/models/gridPlan';
+import { listedAt } from '@/models/media';
 import { offsetOfPlace, placeAt, type Place } from '@/models/place';
 import { newGridStore } from '@/stores/gridStore';
 
@@ -27,6 +28,8 @@ export interface GridView {
   geometry: GridGeometry | null;
   /** The section at the top of the screen. */
   section: number;
+  /** Some moment in that section. */
+  time: number;
   /** That section and its two neighbours. */
   nearby: readonly SectionSpan[];
 }
@@ -41,7 +44,7 @@ export class GridDriver {
   readonly scrollY = new Animated.Value(0);
   readonly store = newGridStore();
   readonly pace = new DrawPace(this, this.store);
-  readonly view = createStore<GridView>(() => ({ geometry: null, section: 0, nearby: [] }));
+  readonly view = createStore<GridView>(() => ({ geometry: null, section: 0, time: 0, nearby: [] }));
   private readonly scrollListeners = new Set<(offset: number) => void>();
   private list: FlashListRef<Cell> | null = null;
   private plan: GridPlan | null = null;
@@ -156,6 +159,7 @@ export class GridDriver {
         top: sectionTop(geometry, near),
         bottom: sectionTop(geometry, near + 1),
       }));
-    this.view.setState({ geometry, section, nearby });
+    const first = geometry.plan.items[geometry.plan.starts[section]!];
+    this.view.setState({ geometry, section, time: first ? listedAt(first) : 0, nearby });
   }
 }
