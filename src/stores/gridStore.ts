@@ -10,7 +10,7 @@ export interface GridState {
   /** Selection mode is on while this holds anything. */
   selected: Runs;
   /** While the list races, only these tiles show a picture. Null otherwise. */
-  pictured: Run | null;
+  pictured: Runs | null;
   /** The shape for which the list draws beyond the screen. After a jump or a change of shape, the screen comes first. */
   drawsAheadFor: string | null;
 }

@@ -34,7 +34,7 @@ const leaveToGrid = (): void => undefined;
 
 const flagsOf = ({ selected, pictured }: GridState, index: number): number =>
   (runsCover(selected, index, index + 1) ? SELECTED : 0) |
-  (pictured && (index < pictured[0] || index >= pictured[1]) ? BARE : 0);
+  (pictured && !runsCover(pictured, index, index + 1) ? BARE : 0);
 
 export const Tile = memo(function Tile({ item, index, width, height, gap, radius }: TileProps): ReactNode {
   const styles = useSheet();

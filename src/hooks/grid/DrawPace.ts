@@ -1,6 +1,6 @@
 import { itemsBetween, type GridGeometry } from '@/models/gridGeometry';
 import { shapeKey } from '@/models/gridPlan';
-import type { Run } from '@/models/selection';
+import { withRun } from '@/models/selection';
 import type { GridStore } from '@/stores/gridStore';
 
 // Pictures load once the list has rested this long.
@@ -11,6 +11,11 @@ const BEHIND_SHARE = 0.35;
 const SLOW_DP_PER_MS = 2.5;
 // A phone that fell behind once may only have been busy, so each fling tries a little more.
 const RETRY_GROWTH = 1.05;
+
+// In screens: just past the edge, as far as the list draws ahead at rest, and as far as its spare cells lie.
+const EDGE_REACH = 0.02;
+const DRAWN_REACH = 0.6;
+const SPARE_REACH = 2;
 
 interface Viewport {
   readonly geometry: GridGeometry | null;
@@ -40,9 +45,9 @@ export class DrawPace {
     if (!this.isHolding) this.afterPaint(0, () => this.drawAll());
   }
 
-  /** Holds pictures back until the list rests. Tiles within `reach` of the screen keep theirs. */
-  hold(reach = 0): void {
-    if (!this.isHolding) this.store.setState({ pictured: this.runInView(reach) });
+  /** Holds pictures back until the list rests. Tiles within `reach` screens keep theirs, as dropping them is work too. */
+  hold(reach = SPARE_REACH): void {
+    if (!this.isHolding) this.allowPictures(reach);
     this.isHolding = true;
     this.afterPaint(REST_MS, () => this.release());
   }
@@ -50,7 +55,7 @@ export class DrawPace {
   release(): void {
     if (!this.isHolding) return;
     this.isHolding = false;
-    this.store.setState({ pictured: this.runInView(0) });
+    this.allowPictures(EDGE_REACH);
     this.afterPaint(0, () => this.drawAll());
   }
 
@@ -64,10 +69,10 @@ export class DrawPace {
       if (isFast) this.hold();
     } else if (isBehind && this.last.wasBehind) {
       this.speedLimit = Math.min(this.speedLimit, Math.max(SLOW_DP_PER_MS, speed / 2));
-      this.hold();
+      this.hold(EDGE_REACH);
     } else if (speed > this.speedLimit) {
       this.speedLimit *= RETRY_GROWTH;
-      this.hold(viewportHeight);
+      this.hold(DRAWN_REACH);
     }
     this.last = { at, wasBehind: isBehind };
   }
@@ -77,12 +82,14 @@ export class DrawPace {
     this.store.setState({ drawsAheadFor: geometry && shapeKey(geometry.plan), pictured: null });
   }
 
-  private runInView(reach: number): Run {
+  private allowPictures(reach: number): void {
     const { geometry, offset } = this.viewport;
-    const inView = geometry
-      ? itemsBetween(geometry, offset - reach, offset + geometry.viewportHeight + reach)
-      : [];
-    return [inView[0] ?? 0, (inView[inView.length - 1] ?? -1) + 1];
+    if (!geometry) return;
+    const screen = geometry.viewportHeight;
+    const near = itemsBetween(geometry, offset - reach * screen, offset + (1 + reach) * screen);
+    if (near.length === 0) return;
+    const run = [near[0]!, near[near.length - 1]! + 1] as const;
+    this.store.setState(({ pictured }) => ({ pictured: withRun(pictured ?? [], run, true) }));
   }
 
   // Timed from the frames after this one, or a slow render would count as a rest.
