@@ -27,7 +27,7 @@ interface Viewport {
  * that is only being passed, under the scrubber or in a fling that this phone cannot keep up with.
  */
 export class DrawPace {
-  isHolding = false;
+  private isHolding = false;
   /** Counts changes of pace. A step that was put off runs only if none came after it. */
   private turn = 0;
   private last = { at: 0, wasBehind: false };

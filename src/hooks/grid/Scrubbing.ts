@@ -18,10 +18,7 @@ export class Scrubbing {
 
   /** `share` is how far down its track the handle is, from 0 to 1. */
   readonly moveTo = (share: number): void => {
-    // The first jump waits a frame more: a flick that is over by then draws its pictures in one pass, not two.
-    const next = (): unknown => requestAnimationFrame(() => this.jump());
-    if (this.wanted === null && this.driver.pace.isHolding) next();
-    else if (this.wanted === null) requestAnimationFrame(() => setTimeout(next));
+    if (this.wanted === null) requestAnimationFrame(() => this.jump());
     this.wanted = share;
   };
 
