@@ -6,7 +6,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '..');
-export const CACHE = path.join(PROJECT_ROOT, '.cache');
+const CACHE = path.join(PROJECT_ROOT, '.cache');
 
 const APP_SOURCES = ['src', 'public', 'assets', 'patches', 'index.ts', 'app.json'];
 const BUILD_SETTINGS = ['babel.config.js', 'tsconfig.json', 'package.json', 'package-lock.json'];

@@ -1,5 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { button } from './grid';
+
+export { button };
+
 export const NOON = Date.UTC(2024, 5, 12, 12);
 export const MIDDLE = { x: 206, y: 457.5 };
 
@@ -17,7 +21,6 @@ export const photoRows = (paths: string[], fields = {}) =>
 /** Screens under the one that is showing keep their tiles, but hide them from roles. */
 export const shownTiles = (page: Page) => page.getByRole('button').and(page.getByTestId(/^tile:/));
 export const shownTile = (page: Page, path: string) => shownTiles(page).and(page.getByTestId(`tile:${path}`));
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 
 export async function expectTiles(page: Page, paths: string[]): Promise<void> {

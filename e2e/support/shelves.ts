@@ -7,6 +7,10 @@ import type { ShelfName } from '@/models/media';
 
 import type { Touch } from './Touch';
 
+import { button } from './grid';
+
+export { button };
+
 const JUNE_2024 = Date.UTC(2024, 5, 12, 12);
 
 /** Photos from the camera, newest first: `DCIM/Camera/IMG_0.jpg` and on. */
@@ -47,7 +51,6 @@ export function shelvedFiles(shelf: ShelfName, rows: LibraryRow[], shelvedAt = J
   return files;
 }
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 export const tiles = (page: Page) => page.getByTestId(/^tile:/).filter({ visible: true });
 export const cameraTile = (page: Page, index: number) =>
   page.getByTestId(`tile:DCIM/Camera/IMG_${index}.jpg`).filter({ visible: true });

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { KeyValueStore } from './keyValueStore';
+import { readVersioned } from './versionedJson';
 
 /** A photo's key, and its EXIF date or null where it has none. */
 export type ExifDateEntry = [key: string, date: string | null];
@@ -13,14 +14,9 @@ const PAGE_SIZE = 2000;
 // Checked in one plain pass: a schema for each of many thousand entries would delay the first tiles.
 const isEntry = (entry: unknown): boolean =>
   Array.isArray(entry) && typeof entry[0] === 'string' && (entry[1] === null || typeof entry[1] === 'string');
-const storedPage = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({
-    version: v.literal(FORMAT_VERSION),
-    dates: v.custom<ExifDateEntry[]>((dates) => Array.isArray(dates) && dates.every(isEntry)),
-  }),
-);
+const storedPage = v.object({
+  dates: v.custom<ExifDateEntry[]>((dates) => Array.isArray(dates) && dates.every(isEntry)),
+});
 
 export interface ExifDateRepository {
   /** A damaged page is left out, and its photos are simply read again. */
@@ -37,8 +33,8 @@ export function exifDateRepository(store: KeyValueStore): ExifDateRepository {
       for (let number = 0; ; number++) {
         const text = await store.getItem(PREFIX + number);
         if (text === null) return entries;
-        const page = v.safeParse(storedPage, text);
-        lastPage = { number, dates: page.success ? page.output.dates : [] };
+        const page = readVersioned(text, FORMAT_VERSION, storedPage);
+        lastPage = { number, dates: page.state === 'valid' ? page.value.dates : [] };
         entries.push(...lastPage.dates);
       }
     },

@@ -11,7 +11,7 @@ export interface Whereabouts {
 
 /** The system's media index. It lists only what the app has access to. */
 export interface MediaStore {
-  /** The newest `count` by date taken and the newest `count` by modified time, each once, without folders. */
+  /** The newest `count` by date taken and the newest `count` by modified time, each once. Folders may be null. */
   listNewest(count: number): Promise<IndexRow[]>;
   /**
    * Every photo and video, in no promised order, with its folder.

@@ -14,7 +14,7 @@ export const MAX_SHAPE = 3;
 export type Cell = number;
 
 export const END_CELL: Cell = -1;
-export const headerCell = (section: number): Cell => -2 - section;
+const headerCell = (section: number): Cell => -2 - section;
 export const sectionOfHeader = (cell: Cell): number => -2 - cell;
 
 export interface GridShape {

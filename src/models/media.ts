@@ -30,7 +30,7 @@ export interface IndexRow extends MediaUris {
   takenAt: number | null;
   modifiedAt: number | null;
   isFavorite: boolean;
-  /** Null on the first page, and where the index does not say. */
+  /** Null on Android's first page, and where the index does not say. */
   folder: MediaFolder | null;
 }
 

@@ -21,8 +21,8 @@ export interface Framing {
 }
 
 export const UNZOOMED: Zoom = { scale: 1, x: 0, y: 0 };
-export const MAX_SCALE = 5;
-export const DOUBLE_TAP_SCALE = 2.5;
+const MAX_SCALE = 5;
+const DOUBLE_TAP_SCALE = 2.5;
 
 // 64 MB as a bitmap, and no side longer than a phone's graphics chip can draw.
 const MAX_DECODED_PIXELS = 16_000_000;

@@ -38,7 +38,7 @@ function Track({ driver, geometry }: { driver: GridDriver; geometry: GridGeometr
   const styles = useSheet();
   const { plan, viewportHeight } = geometry;
   const trackLength = Math.max(1, viewportHeight - plan.headerHeight - plan.endHeight - HANDLE_HEIGHT);
-  const { gesture, share, isShown, isHeld, stepMonth } = useScrubber(driver, trackLength);
+  const { gesture, share, isShown, isHeld, stepMonth } = useScrubber(driver, geometry, trackLength);
   const travel = useAnimatedStyle(() => ({ transform: [{ translateY: share.get() * trackLength }] }));
   const newest = listedAt(plan.items[0]!);
   // Watches the month, not the section, so that passing a day draws nothing here.

@@ -13,7 +13,7 @@ import {
 } from '@/models/gridGeometry';
 import type { Cell, GridPlan } from '@/models/gridPlan';
 import { listedAt } from '@/models/media';
-import { offsetOfPlace, placeAt, type Place } from '@/models/place';
+import { offsetOfPlace, placeAt, TOP, type Place } from '@/models/place';
 import { newGridStore } from '@/stores/gridStore';
 
 import { DrawPace } from './DrawPace';
@@ -80,7 +80,7 @@ export class GridDriver {
   adopt(plan: GridPlan, layOut: () => void): number {
     const { geometry: old, kept, offset: oldOffset } = this;
     const hasMoved = !kept || Math.abs(kept.offset - oldOffset) > PIXEL_SLACK;
-    const place = hasMoved ? (old ? placeAt(old, oldOffset) : []) : kept.place;
+    const place = hasMoved ? (old ? placeAt(old, oldOffset) : TOP) : kept.place;
     layOut();
     this.plan = plan;
     const offset = this.geometry ? offsetOfPlace(this.geometry, place) : 0;

@@ -3,7 +3,7 @@ import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { maxOffset } from '@/models/gridGeometry';
+import { maxOffset, type GridGeometry } from '@/models/gridGeometry';
 import { useAppServices } from '@/providers/servicesContext';
 
 import type { GridDriver } from './GridDriver';
@@ -21,7 +21,7 @@ export interface ScrubberState {
 }
 
 /** The handle follows the list while that scrolls; while it is held, it follows the finger on the UI thread. */
-export function useScrubber(driver: GridDriver, trackLength: number): ScrubberState {
+export function useScrubber(driver: GridDriver, geometry: GridGeometry, trackLength: number): ScrubberState {
   const { shell } = useAppServices().device;
   const scrubbing = useMemo(() => new Scrubbing(driver, () => shell.haptic('tick')), [driver, shell]);
   const share = useSharedValue(0);
@@ -33,9 +33,11 @@ export function useScrubber(driver: GridDriver, trackLength: number): ScrubberSt
     if (isHeld) return undefined;
     const sleep = (): void => setAwake(false);
     let timer = setTimeout(sleep, LINGER_MS);
+    const follow = (offset: number): void =>
+      share.set(Math.max(0, Math.min(1, offset / (maxOffset(geometry) || 1))));
+    follow(driver.offset);
     const stop = driver.onScroll((offset) => {
-      const { geometry } = driver.view.getState();
-      if (geometry) share.set(Math.max(0, Math.min(1, offset / (maxOffset(geometry) || 1))));
+      follow(offset);
       setAwake(true);
       clearTimeout(timer);
       timer = setTimeout(sleep, LINGER_MS);
@@ -44,7 +46,7 @@ export function useScrubber(driver: GridDriver, trackLength: number): ScrubberSt
       stop();
       clearTimeout(timer);
     };
-  }, [driver, isHeld, share]);
+  }, [driver, geometry, isHeld, share]);
 
   const gesture = useMemo(() => {
     const { moveTo, release } = scrubbing;

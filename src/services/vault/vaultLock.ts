@@ -16,7 +16,7 @@ interface VaultLockParts {
   publish(status: VaultStatus): void;
 }
 
-export const IDLE_MS = 60_000;
+const IDLE_MS = 60_000;
 /** A prompt's answer arrives just before the app is in front again. Any longer, and the user went elsewhere. */
 const RETURN_MS = 3000;
 /** Long enough for the vault's last frame to leave the screen. */
