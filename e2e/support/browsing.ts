@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { button } from './grid';
+import { button } from './button';
 
 export { button };
 

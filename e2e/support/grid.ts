@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+export { button } from './button';
+
 export const grid = (page: Page) => page.getByTestId('grid').filter({ visible: true });
 export const tile = (page: Page, path: string) => page.getByTestId(`tile:${path}`).filter({ visible: true });
 export const pinnedHeader = (page: Page) => page.getByTestId('pinned-header').filter({ visible: true });
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 /** What the grid shows now. Positions count from the grid's top left; `tiles` are those in view, in reading order. */
 export const readGrid = (page: Page) =>

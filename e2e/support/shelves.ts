@@ -7,7 +7,7 @@ import type { ShelfName } from '@/models/media';
 
 import type { Touch } from './Touch';
 
-import { button } from './grid';
+import { button } from './button';
 
 export { button };
 
