@@ -1,5 +1,5 @@
 import { RecyclerViewManager } from '@shopify/flash-list/dist/recyclerview/RecyclerViewManager';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { libraryOf, NOW } from '../../tests/libraryItems';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { libraryOf } from '../../tests/libraryItems';
 import { inTimeZone } from '../../tests/timeZone';

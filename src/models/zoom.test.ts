@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { doubleTapped, fitted, panned, pinched, swipeDirection, UNZOOMED, zoomedDecodeSize } from './zoom';
 
