@@ -10,7 +10,7 @@ import { areAllFavourites, type MediaActions } from '@/services/actions/mediaAct
 import { confirmErase } from './confirmErase';
 
 export interface ItemAction {
-  /** The spec's word for it: "Share", "Favourite", "Hide", "Delete", "Restore"… */
+  /** Its name in the bars: "Share", "Favourite", "Hide", "Delete", "Restore"… */
   label: string;
   glyph: keyof typeof Ionicons.glyphMap;
   danger?: boolean;
